@@ -1,0 +1,43 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' };
+
+/** Packages that ship untranspiled source or ES modules only. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'markdown-it',
+  'get-east-asian-width',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.ts'],
+    moduleNameMapper,
+    transformIgnorePatterns,
+  };
+}
+
+// *.test.ts files need no React Native and run once; *.test.tsx files run on both phone presets.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,scripts,test}/**/*.test.ts'],
+      moduleNameMapper,
+      transformIgnorePatterns,
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
