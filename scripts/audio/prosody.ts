@@ -1,4 +1,4 @@
-import type { Phrase, SpokenSentence, Syllable } from './pronunciation';
+import type { Phrase, SpokenSentence } from './pronunciation';
 
 /** One synthesized phoneme in espeak-ng's IPA notation, with times in seconds. */
 export interface PhonemeInterval {
@@ -93,7 +93,7 @@ export function createDurationTier(
 ): TierPoint[] {
   const factors = sentences
     .flatMap(({ phrases }) => phrases)
-    .flatMap(({ syllables }): Syllable[] => syllables)
+    .flatMap(({ syllables }) => syllables)
     .flatMap(({ onset }) => SIBILANT_STRETCH_FACTORS[onset] ?? []);
   const sibilants = phonemes.filter(({ symbol }) => SIBILANT_SYMBOLS.includes(symbol));
   const points = pairWithIntervals(factors, sibilants).flatMap(([factor, { start, end }]) => [
