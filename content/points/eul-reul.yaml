@@ -66,8 +66,8 @@ examples:
     pronunciation: 드디어 그 배우를 만나써요!
     ja: ついに、あの俳優**に**会いました！
   - id: eul_reul_e4
-    ko: 사실은 나 **널** 좋아해.
-    pronunciation: 사시른 나 널 조아해.
+    ko: 사실 난 **널** 좋아해.
+    pronunciation: 사실 난 널 조아해.
     ja: 実はぼく、**きみのことが**好きなんだ。
 
 questions:
