@@ -52,9 +52,9 @@ examples:
   - id: ege_hante_e2
     ko: 이 상을 사랑하는 **가족에게** 바칩니다.
     pronunciation: 이 상을 사랑하는 가조게게 바침니다.
-    ja: この賞を愛する**家族に**ささげます。
+    ja: この賞を、愛する**家族に**ささげます。
   - id: ege_hante_e3
-    ko: 헤어진 남자 **친구한테서** 새벽에 문자가 왔어요.
+    ko: 헤어진 **남자 친구한테서** 새벽에 문자가 왔어요.
     pronunciation: 헤어진 남자친구한테서 새벼게 문짜가 와써요.
     ja: 別れた**彼氏から**、明け方にメッセージが来ました。
   - id: ege_hante_e4
@@ -97,12 +97,12 @@ questions:
     inputHint: 고양이＋助詞
     choices: [고양이에, 고양이에게서, 고양이한테, 고양이로]
     answer: 고양이한테
-    acceptedAnswers: [고양이에게]
+    acceptedAnswers: [고양이에게, 고양이한테는, 고양이에게는]
     explanation: 鉢植えには에を使いますが、動物には人と同じく한테か에게を使います。고양이에게서は「猫から」、고양이로は「猫で・猫へと」で、あげる相手を表せません。
   - id: ege_hante_q5
     sentenceKo: 어버이날에 ____ 꽃을 보냈습니다.
     pronunciation: 어버이나레 부모님께 꼬츨 보낻씀니다.
-    hintJa: 両親の日に、**両親に**花を送りました。
+    hintJa: 韓国の「父母の日」に、**両親に**花を送りました。
     inputHint: 부모님＋敬語の「〜に」
     choices: [부모님께서, 부모님께, 부모님에, 부모님에서]
     answer: 부모님께
