@@ -3,6 +3,8 @@ import type { Level, TextRange } from '@/domain/types';
 /** Marks the blank in `Question.sentenceKo` and `DialogueLine.text`. */
 export const BLANK = '____';
 
+export const QUESTIONS_PER_LESSON = 5;
+
 /** Displayed text without markup, and the ranges of it that are emphasized. */
 export interface RichText {
   text: string;
