@@ -1,0 +1,6 @@
+import type { Clock } from './types';
+
+export const systemClock: Clock = {
+  getNow: () => new Date(),
+  getMonotonicMs: () => performance.now(),
+};
