@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PointSummary } from '@/content/types';
+import { useProgress, useStores } from '@/hooks/useStores';
+
+import { IconButton } from './IconButton';
+
+export function WeakStarButton({ point }: { point: PointSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { progressStore } = useStores();
+  const isWeak = useProgress((state) => state.progressByPointId[point.id]?.weak ?? false);
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={isWeak}
+      label={t('common.weakStar', { title: point.title })}
+      icon={isWeak ? 'star' : 'star-outline'}
+      color={isWeak ? 'accent' : 'textSecondary'}
+      onPress={() => progressStore.getState().toggleWeak(point.id)}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { applyOpacity, CONFETTI_COLORS } from '@/constants/colors';
+import { DURATION_MS } from '@/constants/motion';
+import { useTheme } from '@/hooks/useTheme';
+import { useTimedValue } from '@/hooks/useTimedValue';
+
+import { Mascot } from './Art';
+import { PopIn } from './PopIn';
+
+const PIECE_COUNT = 14;
+/** The glow is a stack of faint discs with these diameters. */
+const GLOW_SIZES = [216, 180, 148];
+
+function ConfettiPiece({
+  index,
+  progress,
+}: {
+  index: number;
+  progress: SharedValue<number>;
+}): ReactElement {
+  const angle = ((index + 0.5) / PIECE_COUNT) * 2 * Math.PI;
+  const radius = 92 + (index % 3) * 11;
+  const flightStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: Math.cos(angle) * radius * 1.2 * progress.get() },
+      { translateY: Math.sin(angle) * radius * 0.95 * progress.get() },
+      { rotate: `${index * 47 * progress.get()}deg` },
+    ],
+  }));
+  const backgroundColor = CONFETTI_COLORS[index % CONFETTI_COLORS.length];
+  return <Animated.View style={[styles.piece, { backgroundColor }, flightStyle]} />;
+}
+
+/** Presents a newly won prize with a glow, a burst of confetti and the cheering mascot. */
+export function Celebration({ children }: { children: ReactNode }): ReactElement {
+  const backgroundColor = applyOpacity(useTheme().colors.gold, 0.08);
+  const progress = useTimedValue(1, DURATION_MS.long, 0);
+  return (
+    <View testID="celebration" style={styles.stage}>
+      {GLOW_SIZES.map((size) => (
+        <View key={size} style={[styles.glow, { width: size, height: size, backgroundColor }]} />
+      ))}
+      {Array.from({ length: PIECE_COUNT }, (_, index) => (
+        <ConfettiPiece key={index} index={index} progress={progress} />
+      ))}
+      <PopIn>{children}</PopIn>
+      <View style={styles.mascot}>
+        <Mascot pose="success" size={96} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { width: 288, height: 232, alignItems: 'center', justifyContent: 'center' },
+  glow: { position: 'absolute', borderRadius: 108 },
+  piece: { position: 'absolute', width: 7, height: 13, borderRadius: 3 },
+  mascot: { position: 'absolute', right: 0, bottom: 0 },
+});

@@ -1,0 +1,73 @@
+import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
+
+import type { Point } from '@/domain/hitTest';
+import type { TextRange } from '@/domain/types';
+
+const HORIZONTAL_ACTIVATION_DISTANCE = 6;
+const SCROLL_DISTANCE = 10;
+const LONG_PRESS_MS = 300;
+
+/** Points are relative to the view that the gesture is attached to. */
+interface HighlighterGestureOptions {
+  testId: string;
+  isEnabled: boolean;
+  findOffset: (point: Point) => number | undefined;
+  /** Receives the range under the finger, and null when the drag ends or is cancelled. */
+  onTrace: (range: TextRange | null) => void;
+  onCommit: (range: TextRange) => void;
+  onTap: (point: Point) => void;
+}
+
+/** A sideways drag or a long press traces; a vertical drag is left to the scroll view. */
+export function createHighlighterGesture(options: HighlighterGestureOptions): ComposedGesture {
+  const { testId, isEnabled, findOffset, onTrace, onCommit, onTap } = options;
+  let anchorOffset: number | undefined;
+  let tracedRange: TextRange | null = null;
+
+  function extendTrace(point: Point): void {
+    const offset = findOffset(point);
+    if (anchorOffset === undefined || offset === undefined) return;
+    const start = Math.min(anchorOffset, offset);
+    const end = Math.max(anchorOffset, offset) + 1;
+    if (start === tracedRange?.start && end === tracedRange.end) return;
+    tracedRange = { start, end };
+    onTrace(tracedRange);
+  }
+
+  function createPan(name: string): PanGesture {
+    return (
+      Gesture.Pan()
+        .withTestId(`${testId}-${name}`)
+        .enabled(isEnabled)
+        .maxPointers(1)
+        .runOnJS(true)
+        // By the time of `onStart` the finger has already left the first character.
+        .onBegin((point) => {
+          anchorOffset = findOffset(point);
+        })
+        .onStart(extendTrace)
+        .onUpdate(extendTrace)
+        // Not `onFinalize`: the pan that loses the race fires that too.
+        .onEnd((_event, isSuccess) => {
+          if (isSuccess && tracedRange) onCommit(tracedRange);
+          tracedRange = null;
+          onTrace(null);
+        })
+    );
+  }
+
+  return Gesture.Race(
+    createPan('drag')
+      .activeOffsetX([-HORIZONTAL_ACTIVATION_DISTANCE, HORIZONTAL_ACTIVATION_DISTANCE])
+      .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE]),
+    createPan('long-press').activateAfterLongPress(LONG_PRESS_MS),
+    Gesture.Tap()
+      .withTestId(`${testId}-tap`)
+      .enabled(isEnabled)
+      .maxDistance(SCROLL_DISTANCE)
+      .runOnJS(true)
+      .onEnd((point, isSuccess) => {
+        if (isSuccess) onTap(point);
+      }),
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useClip } from '@/hooks/useClip';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import type { RunnerQuestion } from '@/stores/attemptPlan';
+
+import { CourseText } from '../CourseText';
+import { IconButton } from '../IconButton';
+import { LinkButton } from '../LinkButton';
+
+/** A question's explanation, and the link to its point's Read text. */
+export function Explanation({ question }: { question: RunnerQuestion }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <View>
+      <CourseText text={question.explanation} preset="explanation" />
+      <LinkButton
+        icon="book-outline"
+        label={t('feedback.readAgain')}
+        onPress={() => navigation.navigate('PointReference', { pointId: question.pointId })}
+      />
+    </View>
+  );
+}
+
+export function QuestionAudioButton({ clipId }: { clipId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { isPlaying, play } = useClip(clipId);
+  return (
+    <IconButton
+      label={t('feedback.play')}
+      aria-selected={isPlaying}
+      icon="volume-high"
+      color={isPlaying ? 'onPrimary' : 'primaryText'}
+      background={isPlaying ? 'primary' : 'surfaceMuted'}
+      onPress={() => play()}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CARD_GAP, CARD_PADDING } from '@/constants/spacing';
+import type { AnswerRecord } from '@/domain/types';
+import { useAttempt } from '@/hooks/useAttempt';
+import { isQuestQuestion, type RunnerQuestion } from '@/stores/attemptPlan';
+
+import { RowsCard } from '../Card';
+import { SectionTitle } from '../Headline';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Explanation, QuestionAudioButton } from '../questionRunner/Explanation';
+import { GradeIcon } from '../questionRunner/GradeIcon';
+import { QuestionPrompt } from '../questionRunner/QuestionPrompt';
+import { Text } from '../Text';
+
+interface MissedQuestionProps {
+  question: RunnerQuestion;
+  record: AnswerRecord;
+  number: number;
+}
+
+function MissedQuestion({ question, record, number }: MissedQuestionProps): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const status = t(record.correctFinal ? 'result.missedRetried' : 'result.missedWrong', {
+    n: number,
+  });
+  return (
+    <View>
+      <ListRow
+        label={`${question.answer}、${status}`}
+        isExpanded={isExpanded}
+        title={question.answer}
+        subtitle={status}
+        leading={<GradeIcon grade="wrong" />}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <View style={styles.details}>
+          <QuestionPrompt question={question} isAnswerShown />
+          <View style={styles.answerRow}>
+            <Text preset="secondaryBold" color="error" style={styles.firstAnswer}>
+              {t('result.firstAnswer')}
+              {record.firstAnswer}
+            </Text>
+            {!isQuestQuestion(question) && <QuestionAudioButton clipId={question.audioFile} />}
+          </View>
+          <Explanation question={question} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The questions whose first answer was wrong. Each expands to its explanation. */
+export function MissedQuestions(): ReactElement | null {
+  const { t } = useTranslation();
+  const { questions, answers } = useAttempt((state) => state.run);
+  const missed = questions.flatMap((question, index) => {
+    const record = answers[index];
+    return record && !record.correctFirst ? { question, record, number: index + 1 } : [];
+  });
+  if (missed.length === 0) return null;
+
+  return (
+    <>
+      <SectionTitle>{t('result.missedTitle')}</SectionTitle>
+      <RowsCard>
+        {missed.map((entry) => (
+          <MissedQuestion key={entry.number} {...entry} />
+        ))}
+      </RowsCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: 8, paddingHorizontal: CARD_PADDING, paddingVertical: 4 },
+  answerRow: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
+  firstAnswer: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { countCorrect } from '@/domain/questionRun';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useStreak } from '@/hooks/useCourseProgress';
+import { formatDuration } from '@/i18n/format';
+
+import { Mascot } from '../art/Art';
+import { PopIn } from '../art/PopIn';
+import { Button, type ButtonProps } from '../Button';
+import { Headline } from '../Headline';
+import { Screen, ScreenBody, ScreenFooter } from '../Screen';
+import { StatsCard, type Stat } from '../StatsCard';
+import { TapShield } from '../TapShield';
+import { MissedQuestions } from './MissedQuestions';
+
+interface ResultPageProps {
+  art?: ReactNode;
+  title: string;
+  caption: string;
+  /** Replaces the streak. */
+  lastStat?: Stat;
+  /** The first is the primary button. */
+  actions: ButtonProps[];
+  children?: ReactNode;
+}
+
+/** The finished attempt's score and time, then `children`, then its missed questions. */
+export function ResultPage(props: ResultPageProps): ReactElement {
+  const { art, title, caption, lastStat, actions, children } = props;
+  const { t } = useTranslation();
+  const answers = useAttempt((state) => state.run.answers);
+  const seconds = useAttempt((state) => state.seconds);
+  const streak = useStreak();
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <Screen>
+      <ScreenBody contentContainerStyle={styles.body}>
+        <Headline
+          art={
+            art ?? (
+              <PopIn>
+                <Mascot pose="success" size={168} />
+              </PopIn>
+            )
+          }
+          title={title}
+          caption={caption}
+        />
+        <StatsCard
+          stats={[
+            {
+              label: t('result.score'),
+              value: countCorrect(answers),
+              unit: ` / ${answers.length}`,
+            },
+            { label: t('result.time'), value: formatDuration(seconds) },
+            lastStat ?? { label: t('result.streak'), value: streak, unit: t('unit.day') },
+          ]}
+        />
+        {children}
+        <MissedQuestions />
+      </ScreenBody>
+      <ScreenFooter>
+        {actions.map((action, index) => (
+          <Button key={action.label} variant={index === 0 ? 'primary' : 'secondary'} {...action} />
+        ))}
+      </ScreenFooter>
+      <TapShield />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { paddingTop: 20 } });

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PointSummary } from '@/content/types';
+import { useProgress } from '@/hooks/useStores';
+
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { WeakStarButton } from '../WeakStarButton';
+
+export function WeakOfferCard({ point }: { point: PointSummary }): ReactElement {
+  const { t } = useTranslation();
+  const isWeak = useProgress((state) => state.progressByPointId[point.id]?.weak ?? false);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.texts}>
+        <Text preset="defaultBold">{t(isWeak ? 'result.weakAdded' : 'result.weakOffer')}</Text>
+        <Text preset="secondary" color="textSecondary">
+          {t('result.weakDescription')}
+        </Text>
+      </View>
+      <WeakStarButton point={point} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12, paddingRight: 6 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PAGE_MARGIN, TAB_BAR_HEIGHT } from '@/constants/spacing';
+
+export interface TabInsets {
+  /** Distance from the bottom of the window to the floating tab bar. */
+  barOffset: number;
+  /** Padding that lets a tab's last row scroll clear of the bar. */
+  contentPadding: number;
+}
+
+export function useTabInsets(): TabInsets {
+  const barOffset = Math.max(useSafeAreaInsets().bottom, 12);
+  return { barOffset, contentPadding: barOffset + TAB_BAR_HEIGHT + PAGE_MARGIN };
+}
