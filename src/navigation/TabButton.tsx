@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS } from '@/constants/spacing';
+import { createStylesHook } from '@/hooks/useTheme';
+
+import type { TabParamList } from './types';
+
+const TAB_ICONS = {
+  Home: 'home',
+  Review: 'repeat',
+  Weak: 'star',
+  Records: 'calendar',
+  Settings: 'settings',
+} as const;
+
+interface TabButtonProps {
+  name: keyof TabParamList;
+  isSelected: boolean;
+  badgeCount: number;
+  onPress: () => void;
+}
+
+export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = t(`tab.${name}`);
+  const color = isSelected ? 'onPrimary' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      label={badgeCount > 0 ? t('tab.withBadge', { name: title, n: badgeCount }) : title}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon
+        name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+        size={22}
+        color={color}
+      />
+      <Text preset="tabLabel" color={color}>
+        {title}
+      </Text>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text preset="tabLabel" color="onPrimary" isCentered>
+            {badgeCount}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  tab: { flex: 1, alignItems: 'center', gap: 1 },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    left: '56%',
+    minWidth: 20,
+    paddingHorizontal: 4,
+    paddingVertical: 1.5,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+    backgroundColor: colors.badge,
+  },
+}));

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MascotMessage } from '@/components/MascotMessage';
+import { Screen, ScreenBody } from '@/components/Screen';
+
+interface ErrorScreenProps {
+  cause: 'unreadable' | 'newer' | 'render';
+  onRetry: () => void;
+}
+
+export function ErrorScreen({ cause, onRetry }: ErrorScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenBody>
+        <MascotMessage
+          pose="thinking"
+          title={t(`error.${cause}.title`)}
+          message={t(`error.${cause}.message`)}
+          action={{ label: t('error.retry'), leadingIcon: 'refresh', onPress: onRetry }}
+        />
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { Plant } from '@/components/art/Art';
+import { PopIn } from '@/components/art/PopIn';
+import type { GrowthStage } from '@/domain/growthStage';
+
+/** Holds a stage change back until Home is visible again, then animates it. */
+export function GrowingPlant({ stage }: { stage: GrowthStage }): ReactElement {
+  const isFocused = useIsFocused();
+  const [initialStage] = useState(stage);
+  const [shownStage, setShownStage] = useState(stage);
+  if (isFocused && shownStage !== stage) setShownStage(stage);
+  return (
+    <PopIn key={shownStage} isEnabled={shownStage !== initialStage}>
+      <Plant stage={shownStage} size={68} />
+    </PopIn>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowsCard } from '@/components/Card';
+import { SectionTitle } from '@/components/Headline';
+import { Icon } from '@/components/Icon';
+import { PointRow } from '@/components/PointRow';
+import { getPoint } from '@/content/course';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+export function ConfusablePoints({ pointIds }: { pointIds: string[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  if (pointIds.length === 0) return null;
+  return (
+    <>
+      <SectionTitle>{t('read.confusable')}</SectionTitle>
+      <RowsCard>
+        {pointIds.map((pointId) => (
+          <PointRow
+            key={pointId}
+            point={getPoint(pointId)}
+            trailing={<Icon name="chevron-forward" color="textSecondary" />}
+            onPress={() => navigation.navigate('PointReference', { pointId })}
+          />
+        ))}
+      </RowsCard>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MascotCard } from '@/components/MascotCard';
+import { StatsCard } from '@/components/StatsCard';
+import { TabPage } from '@/components/TabPage';
+import { countBestStreak } from '@/domain/streak';
+import { sumSeconds, toDisplayMinutes } from '@/domain/studyTime';
+import type { StudyDay } from '@/domain/types';
+import { useNextPoint, useStreak } from '@/hooks/useCourseProgress';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useProgress } from '@/hooks/useStores';
+
+import { StudyCalendar } from './StudyCalendar';
+import { TrophyShelf } from './TrophyShelf';
+
+function HabitStats({ studyDays }: { studyDays: readonly StudyDay[] }): ReactElement {
+  const { t } = useTranslation();
+  const minutes = toDisplayMinutes(sumSeconds(studyDays));
+  const totalTime =
+    minutes < 60
+      ? { value: minutes, unit: t('unit.minute') }
+      : { value: (minutes / 60).toFixed(minutes < 6000 ? 1 : 0), unit: t('unit.hour') };
+  return (
+    <StatsCard
+      stats={[
+        { label: t('records.currentStreak'), value: useStreak(), unit: t('unit.day') },
+        { label: t('records.bestStreak'), value: countBestStreak(studyDays), unit: t('unit.day') },
+        { label: t('records.totalTime'), ...totalTime },
+      ]}
+    />
+  );
+}
+
+export function RecordsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const studyDays = useProgress((state) => state.studyDays);
+  const today = useProgress((state) => state.today);
+  const nextPoint = useNextPoint();
+  return (
+    <TabPage title={t('tab.Records')}>
+      {studyDays.length === 0 && nextPoint && (
+        <MascotCard
+          pose="greeting"
+          title={t('records.dayOneTitle')}
+          message={t('records.dayOneMessage')}
+          action={{
+            label: t('records.dayOneAction'),
+            onPress: () => navigation.navigate('Lesson', { pointId: nextPoint.id }),
+          }}
+        />
+      )}
+      <HabitStats studyDays={studyDays} />
+      <StudyCalendar key={today} studyDays={studyDays} today={today} />
+      <TrophyShelf />
+    </TabPage>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/Chip';
+import { PointRow } from '@/components/PointRow';
+import { Emphasis } from '@/components/Text';
+import type { PointSummary } from '@/content/types';
+import { countDaysBetween } from '@/domain/localDate';
+import { REVIEW_COUNT, type ScheduledReview } from '@/domain/reviewSchedule';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useProgress } from '@/hooks/useStores';
+
+export function ReviewRow({ review }: { review: ScheduledReview<PointSummary> }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const overdueDays = useProgress((state) => countDaysBetween(review.dueDate, state.today));
+  const dueLabel = overdueDays > 0 ? t('review.overdue', { n: overdueDays }) : t('review.dueToday');
+  const reviewNumber = review.reviewStage + 1;
+  return (
+    <PointRow
+      point={review}
+      detail={overdueDays > 0 ? <Emphasis color="accent">{dueLabel}</Emphasis> : dueLabel}
+      statusLabel={`${t('review.stageLabel', { n: reviewNumber })}、${dueLabel}`}
+      trailing={
+        <Chip
+          label={`${reviewNumber}/${REVIEW_COUNT}`}
+          tone={reviewNumber === REVIEW_COUNT ? 'success' : 'muted'}
+        />
+      }
+      onPress={() => navigation.navigate('ReviewSession', { pointId: review.id })}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Chip } from '@/components/Chip';
+import { MascotCard } from '@/components/MascotCard';
+import { MascotMessage } from '@/components/MascotMessage';
+import { PointRow } from '@/components/PointRow';
+import { TabListPage, TabPage, TabTitle } from '@/components/TabPage';
+import { WeakStarButton } from '@/components/WeakStarButton';
+import { POINTS } from '@/content/course';
+import { QUESTIONS_PER_LESSON, type PointSummary } from '@/content/types';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useProgress } from '@/hooks/useStores';
+
+function WeakRow({ point }: { point: PointSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const lastScore = useProgress((state) => state.progressByPointId[point.id]?.lastScore ?? null);
+  const scoreLabel =
+    lastScore === null
+      ? undefined
+      : t('weak.lastScore', { n: lastScore, total: QUESTIONS_PER_LESSON });
+  return (
+    <PointRow
+      point={point}
+      detail={scoreLabel}
+      statusLabel={scoreLabel}
+      action={<WeakStarButton point={point} />}
+      onPress={() => navigation.navigate('Lesson', { pointId: point.id, type: 'weak' })}
+    />
+  );
+}
+
+function EmptyWeak(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <TabPage title={t('tab.Weak')}>
+      <MascotMessage
+        pose="thinking"
+        title={t('weak.emptyTitle')}
+        message={t('weak.emptyMessage')}
+        action={{
+          label: t('weak.browse'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+        }}
+      >
+        <Chip isLarge tone="accent" icon="star" label={t('weak.starHint')} />
+      </MascotMessage>
+    </TabPage>
+  );
+}
+
+export function WeakScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const weakPoints = useProgress(
+    useShallow((state) => POINTS.filter((point) => state.progressByPointId[point.id]?.weak)),
+  );
+  if (weakPoints.length === 0) return <EmptyWeak />;
+
+  return (
+    <TabListPage
+      items={weakPoints}
+      initialRowCount={9}
+      renderRow={(point) => <WeakRow point={point} />}
+      header={
+        <>
+          <TabTitle>{t('tab.Weak')}</TabTitle>
+          <MascotCard
+            pose="thinking"
+            title={t('weak.count', { n: weakPoints.length })}
+            message={t('weak.drillDescription', { n: weakPoints.length * QUESTIONS_PER_LESSON })}
+            action={{
+              label: t('weak.drill'),
+              leadingIcon: 'shuffle',
+              onPress: () =>
+                navigation.navigate('Drill', { pointIds: weakPoints.map(({ id }) => id) }),
+            }}
+          />
+        </>
+      }
+    />
+  );
+}
