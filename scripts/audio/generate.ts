@@ -1,11 +1,6 @@
 import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { exitOnIssues } from '../content/issues';
-import type { LessonSource } from '../content/sources/schemas';
-import { filterLessonFiles, readSourceFilesOrExit } from '../content/sources/sourceFiles';
-import { loadValidationContext } from '../content/validation/context';
-import { validateSourceFiles } from '../content/validation/validateSourceFiles';
 import {
   getClipPath,
   listClips,
@@ -16,6 +11,11 @@ import {
 import { encodeClip } from './encodeClip';
 import { synthesizeSpeech } from './synthesizeSpeech';
 import { withTemporaryDirectory } from './withTemporaryDirectory';
+import { exitOnIssues } from '../content/issues';
+import type { LessonSource } from '../content/sources/schemas';
+import { filterLessonFiles, readSourceFilesOrExit } from '../content/sources/sourceFiles';
+import { loadValidationContext } from '../content/validation/context';
+import { validateSourceFiles } from '../content/validation/validateSourceFiles';
 
 async function generateClip({ id, pronunciation, recordingPath }: Clip): Promise<void> {
   try {

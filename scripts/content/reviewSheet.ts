@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+
 import { z } from 'zod';
 
 import { formatReviewEntry, listReviewEntries, sampleEntries } from './review/reviewEntries';

@@ -2,10 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { BITEXACT_OPTIONS, runFfmpeg } from '../audio/ffmpeg';
-import { withTemporaryDirectory } from '../audio/withTemporaryDirectory';
 import { createMidi } from './createMidi';
 import { getLoopSeconds, type Score } from './score';
+import { BITEXACT_OPTIONS, runFfmpeg } from '../audio/ffmpeg';
+import { withTemporaryDirectory } from '../audio/withTemporaryDirectory';
 
 /** The middle repetition starts with the reverb of its own ending, so it loops without a gap. */
 const REPETITION_COUNT = 3;

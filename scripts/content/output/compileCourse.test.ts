@@ -1,5 +1,5 @@
-import { createLessonFile, createQuestFile, SYLLABUS } from '../testSupport/fixtures';
 import { compileCourse } from './compileCourse';
+import { createLessonFile, createQuestFile, SYLLABUS } from '../testSupport/fixtures';
 
 const { index, lessons, quests } = compileCourse(
   [createLessonFile(3), createLessonFile(1), createQuestFile()],

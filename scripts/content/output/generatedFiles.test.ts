@@ -1,10 +1,10 @@
 import { readFileSync, statSync, utimesSync } from 'node:fs';
 import path from 'node:path';
 
-import { withTemporaryDirectory } from '../../audio/withTemporaryDirectory';
-import { createLessonFile, createQuestFile, SYLLABUS } from '../testSupport/fixtures';
 import { compileCourse } from './compileCourse';
 import { renderGeneratedFiles, writeGeneratedFiles } from './generatedFiles';
+import { withTemporaryDirectory } from '../../audio/withTemporaryDirectory';
+import { createLessonFile, createQuestFile, SYLLABUS } from '../testSupport/fixtures';
 
 const files = renderGeneratedFiles(
   compileCourse([createLessonFile(), createQuestFile()], SYLLABUS),

@@ -1,5 +1,5 @@
-import { createLessonFile, createQuestFile, SYLLABUS } from '../testSupport/fixtures';
 import { formatReviewEntry, listReviewEntries, sampleEntries } from './reviewEntries';
+import { createLessonFile, createQuestFile, SYLLABUS } from '../testSupport/fixtures';
 
 const lessonEntry = listReviewEntries(createLessonFile(), SYLLABUS)[0]!;
 const questEntries = listReviewEntries(createQuestFile(), SYLLABUS);

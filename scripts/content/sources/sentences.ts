@@ -1,8 +1,8 @@
 import { BLANK } from '@/content/types';
 
-import { parseRichText } from '../markup/richText';
 import { parseQuestPrompt } from './questPrompt';
 import type { LessonSource, QuestQuestionSource, QuestSource } from './schemas';
+import { parseRichText } from '../markup/richText';
 
 /** The Korean sentence of an example or question, without markup and with the answer filled in. */
 export interface Sentence {

@@ -1,6 +1,6 @@
 import { formatIssue } from '../issues';
-import { createLessonFile, listIssueLines } from '../testSupport/fixtures';
 import { parseSourceFile } from './sourceFiles';
+import { createLessonFile, listIssueLines } from '../testSupport/fixtures';
 
 const { file, source } = createLessonFile();
 

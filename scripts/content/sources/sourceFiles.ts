@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { parseDocument } from 'yaml';
 import { z } from 'zod';
 

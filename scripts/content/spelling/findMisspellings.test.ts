@@ -1,6 +1,6 @@
+import { findMisspellings } from './findMisspellings';
 import type { SourceFile } from '../sources/sourceFiles';
 import { createLessonFile, createQuestFile } from '../testSupport/fixtures';
-import { findMisspellings } from './findMisspellings';
 
 /** Returns the fields reported by a spell checker that rejects only `misspelledWord`. */
 function listReportedFields(sourceFile: SourceFile, misspelledWord: string): string[] {

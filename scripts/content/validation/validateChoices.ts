@@ -2,8 +2,8 @@ import { isAnswerCorrect, normalizeAnswer, type AnswerKey } from '@/domain/gradi
 
 import { CHOICES_PER_QUESTION } from '../courseShape';
 import { attachField, type FieldIssue } from '../issues';
-import { checkLeftoverMarkup } from '../markup/leftoverMarkup';
 import { checkCount } from './fieldChecks';
+import { checkLeftoverMarkup } from '../markup/leftoverMarkup';
 
 export function validateChoices(choices: string[], answerKey: AnswerKey): FieldIssue[] {
   const { answer, acceptedAnswers } = answerKey;

@@ -5,9 +5,9 @@ import path from 'node:path';
 import { getClipPath, listClips, writeClipManifest } from '../../audio/clipStore';
 import { formatIssue } from '../issues';
 import { CLIPS_DIRECTORY, RECORDINGS_DIRECTORY } from '../paths';
+import { validateClips } from './validateClips';
 import type { LessonFile } from '../sources/sourceFiles';
 import { createLessonFile } from '../testSupport/fixtures';
-import { validateClips } from './validateClips';
 
 const RECORDING_PATH = path.join(RECORDINGS_DIRECTORY, 'point_1_e2.wav');
 const projectDirectory = process.cwd();

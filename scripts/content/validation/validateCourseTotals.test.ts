@@ -1,6 +1,6 @@
 import { formatIssue } from '../issues';
-import { createLessonFile, createQuestFile } from '../testSupport/fixtures';
 import { validateCourseTotals } from './validateCourseTotals';
+import { createLessonFile, createQuestFile } from '../testSupport/fixtures';
 
 const lessonFiles = Array.from({ length: 200 }, () => createLessonFile());
 const questFiles = Array.from({ length: 10 }, () => createQuestFile());

@@ -7,9 +7,9 @@ import {
 } from '../courseShape';
 import { attachField, attachFile, type Issue } from '../issues';
 import { POINTS_DIRECTORY, QUESTS_DIRECTORY } from '../paths';
+import { checkCount } from './fieldChecks';
 import { listQuestQuestions } from '../sources/sentences';
 import { filterLessonFiles, filterQuestFiles, type SourceFile } from '../sources/sourceFiles';
-import { checkCount } from './fieldChecks';
 
 const LESSON_QUESTION_COUNT = POINT_COUNT * QUESTIONS_PER_LESSON;
 const QUEST_QUESTION_COUNT = QUEST_COUNT * SCENES_PER_QUEST * QUESTIONS_PER_SCENE;

@@ -2,10 +2,6 @@ import { listCorrectAnswers } from '@/domain/grading';
 
 import { EXAMPLES_PER_LESSON, QUESTIONS_PER_LESSON } from '../courseShape';
 import { attachField, nestIssues, type FieldIssue } from '../issues';
-import { checkLeftoverMarkup } from '../markup/leftoverMarkup';
-import type { ExampleSource, QuestionSource } from '../sources/schemas';
-import { listVoicedSentences } from '../sources/sentences';
-import type { LessonFile } from '../sources/sourceFiles';
 import type { ValidationContext } from './context';
 import {
   checkCount,
@@ -17,6 +13,10 @@ import {
 import { checkExplanation, checkUsage } from './lessonTextChecks';
 import { validateChoices } from './validateChoices';
 import { validateVoicedSentence } from './validateVoicedSentence';
+import { checkLeftoverMarkup } from '../markup/leftoverMarkup';
+import type { ExampleSource, QuestionSource } from '../sources/schemas';
+import { listVoicedSentences } from '../sources/sentences';
+import type { LessonFile } from '../sources/sourceFiles';
 
 /** Returns the Hangul words of `text`, each between two spaces. */
 function delimitWords(text: string): string {

@@ -3,15 +3,15 @@ import { BLANK } from '@/content/types';
 import { QUESTIONS_PER_SCENE, SCENES_PER_QUEST } from '../courseShape';
 import { listSyllables } from '../hangul';
 import { attachField, nestIssues, type FieldIssue } from '../issues';
+import type { ValidationContext } from './context';
+import { checkCount, checkFileName, checkItemId, checkTextWithBlank } from './fieldChecks';
+import { validateChoices } from './validateChoices';
 import { checkLeftoverMarkup } from '../markup/leftoverMarkup';
 import { parseQuestPrompt } from '../sources/questPrompt';
 import type { QuestQuestionSource, QuestSource, SceneSource } from '../sources/schemas';
 import { fillBlank, listQuestQuestions } from '../sources/sentences';
 import type { QuestFile } from '../sources/sourceFiles';
 import { listQuestPoints, type SyllabusPoint } from '../sources/syllabus';
-import type { ValidationContext } from './context';
-import { checkCount, checkFileName, checkItemId, checkTextWithBlank } from './fieldChecks';
-import { validateChoices } from './validateChoices';
 
 const QUESTIONS_PER_POINT = 2;
 const MAX_SCENE_TITLE_LENGTH = 14;

@@ -1,10 +1,10 @@
 import { attachFile, type Issue } from '../issues';
-import type { SourceFile } from '../sources/sourceFiles';
 import type { ValidationContext } from './context';
 import { validateCharacters } from './validateCharacters';
 import { validateLesson } from './validateLesson';
 import { validateQuest } from './validateQuest';
 import { validateUniqueness } from './validateUniqueness';
+import type { SourceFile } from '../sources/sourceFiles';
 
 /**
  * Applies every rule except the clip check and the course totals to `sourceFiles`.

@@ -1,8 +1,8 @@
 import { formatIssue } from '../issues';
-import type { SyllabusPoint } from '../sources/syllabus';
-import { CONTEXT, SYLLABUS } from '../testSupport/fixtures';
 import { loadValidationContext } from './context';
 import { validateSyllabus } from './validateSyllabus';
+import type { SyllabusPoint } from '../sources/syllabus';
+import { CONTEXT, SYLLABUS } from '../testSupport/fixtures';
 
 it('accepts the syllabus of the course', () => {
   expect(validateSyllabus(loadValidationContext())).toEqual([]);

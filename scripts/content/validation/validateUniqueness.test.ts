@@ -1,7 +1,7 @@
 import { formatIssue } from '../issues';
+import { validateSourceFiles } from './validateSourceFiles';
 import type { SourceFile } from '../sources/sourceFiles';
 import { CONTEXT, createLessonFile, createQuestFile } from '../testSupport/fixtures';
-import { validateSourceFiles } from './validateSourceFiles';
 
 function validateFiles(sourceFiles: SourceFile[], courseFiles: SourceFile[] = []): string[] {
   return validateSourceFiles(sourceFiles, CONTEXT, courseFiles).map(formatIssue);

@@ -1,0 +1,30 @@
+import { migrateDatabase } from '@/database/migrations';
+import type { Services } from '@/services/types';
+
+import { devState, type DevState } from './devState';
+import { writeSample, type Sample } from './sampleProgress';
+
+/** What the dev controls, the browser tests and the debugger's console can do to a running app. */
+export interface DevApi {
+  getState(): DevState;
+  setState(changes: Partial<DevState>): void;
+  /** Replaces the stored data. The app shows it after a reload. */
+  writeSample(sample: Sample): Promise<void>;
+}
+
+declare global {
+  var devApi: DevApi;
+}
+
+export function createDevApi({ clock, firstLaunchFlag, openDatabase }: Services): DevApi {
+  return {
+    getState: devState.getState,
+    setState: (changes) => void devState.setState(changes),
+    async writeSample(sample) {
+      const database = await openDatabase();
+      await migrateDatabase(database);
+      await writeSample(database, sample, clock.getNow());
+      await firstLaunchFlag.setCompleted(true);
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { App } from '@/App';
+import { registerRootComponent } from 'expo';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { DevSettings, Platform } from 'react-native';
+
+
+import { ignoreMediaRejections } from './browser/ignoreMediaRejections';
+import { Workbench } from './browser/Workbench';
+import { createDevServices } from './createDevServices';
+import { createDevApi } from './devApi';
+import { DEV_CONTROLS } from './devControls';
+import { devState } from './devState';
+
+const MIN_WORKBENCH_WIDTH = 760;
+
+function addDevMenuItems(): void {
+  for (const { group, label, run, needsReload } of DEV_CONTROLS) {
+    DevSettings.addMenuItem(`${group}: ${label}`, async () => {
+      await run(globalThis.devApi);
+      if (needsReload) DevSettings.reload();
+    });
+  }
+}
+
+function createDevApp(): ComponentType {
+  const services = createDevServices();
+  globalThis.devApi = createDevApi(services);
+  if (Platform.OS === 'web') ignoreMediaRejections();
+  else addDevMenuItems();
+  return function DevApp(): ReactElement {
+    return <App services={services} />;
+  };
+}
+
+const isWideBrowser = Platform.OS === 'web' && window.innerWidth >= MIN_WORKBENCH_WIDTH;
+const Content = isWideBrowser ? Workbench : createDevApp();
+
+function DevRoot(): ReactElement | null {
+  const [isHydrated, setIsHydrated] = useState(false);
+  useEffect(() => {
+    void Promise.resolve(devState.persist.rehydrate()).then(() => setIsHydrated(true));
+  }, []);
+  return isHydrated ? <Content /> : null;
+}
+
+registerRootComponent(DevRoot);

@@ -1,0 +1,29 @@
+
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/spacing';
+import { FONT_BOLD } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+import type { TimePickerProps } from '@/services/types';
+import type { ReactElement } from 'react';
+
+/** The native time picker renders nothing in a browser. */
+export function BrowserTimePicker({ value, label, onChange }: TimePickerProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  return (
+    <input
+      type="time"
+      aria-label={label}
+      value={value}
+      onChange={({ target }) => target.value && onChange(target.value)}
+      style={{
+        height: MIN_TOUCH_SIZE,
+        padding: '0 12px',
+        border: 0,
+        borderRadius: RADIUS.tile,
+        font: `15px ${FONT_BOLD}`,
+        color: colors.primaryText,
+        background: colors.surfaceMuted,
+        colorScheme: scheme,
+      }}
+    />
+  );
+}

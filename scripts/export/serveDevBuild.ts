@@ -1,0 +1,3 @@
+import { serveWebBuild } from './webBuild';
+
+void serveWebBuild('dev', Number(process.argv[2]));
