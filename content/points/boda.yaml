@@ -78,7 +78,7 @@ questions:
     inputHint: 저（私）＋助詞
     choices: [제보다, 저보다, 저부터, 저한테]
     answer: 저보다
-    acceptedAnswers: [저보다도]
+    acceptedAnswers: [저보다도, 저보다는, 저보단]
     explanation: 저にそのまま보다をつけます。제になるのは제가（私が）や「私の」のときで、보다の前では変わりません。저부터は「私から」、저한테は「私に」です。
   - id: boda_q3
     sentenceKo: 이 떡볶이는 ____ 안 매워요.

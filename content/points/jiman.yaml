@@ -72,7 +72,7 @@ questions:
     inputHint: 비싸다・はっきりした逆接の形
     choices: [비싸지만, 비싸요지만, 비싼지만, 비싸니까]
     answer: 비싸지만
-    acceptedAnswers: [비싸긴 하지만, 비싸기는 하지만]
+    acceptedAnswers: [비싸긴 하지만, 비싸기는 하지만, 비싸지마는]
     explanation: 語幹の비싸に지만をつけます。「高いですが」と丁寧に言うときも요は入れず、連体形の비싼にもしません。비싸니까は「高いから」です。
   - id: jiman_q2
     sentenceKo: 밖은 ____ 방바닥은 따뜻해요.
@@ -81,7 +81,7 @@ questions:
     inputHint: 춥다・はっきりした逆接の形
     choices: [추우지만, 추워지만, 춥지만, 추워서]
     answer: 춥지만
-    acceptedAnswers: [춥긴 하지만, 춥기는 하지만]
+    acceptedAnswers: [춥긴 하지만, 춥기는 하지만, 춥지마는]
     explanation: 춥다はㅂ変則ですが、지만は子音で始まるのでㅂはそのままです。추우や추워には変えません。추워서は「寒いので」という理由になります。
   - id: jiman_q3
     sentenceKo: 그 배우 얼굴은 ____ 이름은 몰라요.
@@ -90,7 +90,7 @@ questions:
     inputHint: 알다・はっきりした逆接の形
     choices: [아지만, 알지만, 알으지만, 알아지만]
     answer: 알지만
-    acceptedAnswers: [알고 있지만, 알긴 하지만, 알기는 하지만]
+    acceptedAnswers: [알고 있지만, 알긴 하지만, 알기는 하지만, 알지마는]
     explanation: ㄹ語幹のㄹは、지の前では消えません。으や아も入れず、알にそのまま지만をつけます。얼굴은と이름은のように、対比するものには은/는をよく使います。
   - id: jiman_q4
     sentenceKo: 오늘은 ____ 회사에 가야 돼요.
@@ -99,7 +99,7 @@ questions:
     inputHint: 토요일＋이다・はっきりした逆接の形
     choices: [토요일지만, 토요일하지만, 토요일이에요지만, 토요일이지만]
     answer: 토요일이지만
-    acceptedAnswers: [토요일이긴 하지만, 토요일이기는 하지만]
+    acceptedAnswers: [토요일이긴 하지만, 토요일이기는 하지만, 토요일이지마는]
     explanation: パッチムのある名詞には이지만をつけ、この이は省けません。하지만は文の頭で使う「でも」で、토요일には続きません。ヘヨ体の이에요に지만をつけることもできません。
   - id: jiman_q5
     sentenceKo: 작년에는 김치를 못 ____ 지금은 잘 먹어요.
@@ -108,7 +108,7 @@ questions:
     inputHint: 먹다・はっきりした逆接の形
     choices: [먹지만, 먹은지만, 먹었지만, 먹겠지만]
     answer: 먹었지만
-    acceptedAnswers: [먹었었지만]
+    acceptedAnswers: [먹었었지만, 먹었지마는, 먹긴 했지만, 먹기는 했지만]
     explanation: 去年のことなので、過去の먹었に지만をつけます。먹지만は現在、먹겠지만は推量や意志の形で、「食べられませんでしたが」にはなりません。過去連体形の먹은に지만はつきません。
 
 allowedSpellings: [민수]
