@@ -67,7 +67,7 @@ questions:
     inputHint: 助詞
     choices: [에서, 부터, 까지, 한테서]
     answer: 부터
-    acceptedAnswers: [서부터, 에서부터]
+    acceptedAnswers: [서부터, 에서부터, 부터는]
     explanation: 何かを始める時の「から」は부터です。에서は場所の出発点、한테서は人につく「から」です。까지では「来月まで」になります。
   - id: buteo_kkaji_q2
     sentenceKo: 늦었네요. 집 앞____ 같이 가요.
@@ -94,7 +94,7 @@ questions:
     inputHint: 여섯 시＋「〜までに」にあたる助詞
     choices: [여섯 시까지에, 여섯 시부터, 여섯 시에까지, 여섯 시까지]
     answer: 여섯 시까지
-    acceptedAnswers: [여섯 시까지는, 여섯 시까진, 6시까지, 6시까지는]
+    acceptedAnswers: [여섯 시까지는, 여섯 시까진, 6시까지, 6시까지는, 6시까진]
     explanation: 期限の「までに」も까지だけで表します。日本語の「に」につられて、前やうしろに에を足さないようにしましょう。여섯 시부터は「6時から」です。늦어도は「遅くとも」という意味です。
   - id: buteo_kkaji_q5
     sentenceKo: 저는 아침에 눈을 뜨면 ____ 확인해요.

@@ -90,12 +90,12 @@ questions:
     explanation: 「座るための席」で、座ることは実現していないので、過去の話でも-(으)ㄹを使います。パッチムがあるので앉을です。앉은は「座った」という意味で、앉아や앉다は名詞を修飾できません。
   - id: eul_modifier_q3
     sentenceKo: 다음 달에 부산으로 ____ 예정입니다.
-    pronunciation: 다음따레 부사느로 이사할 예정임니다.
+    pronunciation: 다음따레 부사느로 이사할례정임니다.
     hintJa: 来月、釜山に**引っ越す**予定です。
     inputHint: 이사하다・連体形
     choices: [이사하는, 이사한, 이사할, 이사하을]
     answer: 이사할
-    acceptedAnswers: [이사하실]
+    acceptedAnswers: [이사하실, 이사를 할, 이사를 하실]
     explanation: 「〜する予定」は-(으)ㄹ 예정です。日本語が「引っ越す」でも、이사하는は使いません。이사한は「引っ越した」です。하にはパッチムがないので、을ではなくㄹをつけます。
   - id: eul_modifier_q4
     sentenceKo: 이 반지는 ____ 생각이 전혀 없어요.

@@ -106,7 +106,7 @@ questions:
     sentenceKo: 허리를 보겠습니다. 이쪽 침대에 ____.
     pronunciation: 허리를 보겓씀니다. 이쪽 침대에 누우세요.
     hintJa: （病院で）腰を診ます。こちらのベッドに**横になってください**。
-    inputHint: 눕다（1語で）・尊敬のヘヨ体
+    inputHint: 눕다・尊敬のヘヨ体（1語で）
     choices: [눕으세요, 누워세요, 누우세요, 눕세요]
     answer: 누우세요
     acceptedAnswers: [누우셔요, 누워 주세요, 누워주세요, 누워 보세요, 누워보세요]

@@ -99,7 +99,7 @@ questions:
     sentenceKo: 휴대폰이 고장 나서 어제는 ____.
     pronunciation: 휴대포니 고장나서 어제는 열락 모태써요.
     hintJa: 携帯電話が故障して、昨日は**連絡できませんでした**。
-    inputHint: 연락하다・ヘヨ体
+    inputHint: 연락하다・못を使ったヘヨ体
     choices: [못 연락했어요, 연락 안 했어요, 연락했지 못해요, 연락 못 했어요]
     answer: 연락 못 했어요
     acceptedAnswers: [연락을 못 했어요, 연락하지 못했어요, 연락을 하지 못했어요, 연락하지를 못했어요, 연락하질 못했어요]
