@@ -93,7 +93,7 @@ questions:
     inputHint: 평소＋「〜のように」を表す助詞
     choices: [평소 같은, 평소부터, 평소처럼, 평소의같이]
     answer: 평소처럼
-    acceptedAnswers: [평소같이, 평소와 같이, 평소대로]
+    acceptedAnswers: [평소같이, 평소와 같이, 평소대로, 평소 때처럼]
     explanation: 時を表す名詞にも처럼がそのままつきます。같이を使う場合も의は入れません。평소 같은のあとには名詞が必要で、평소부터は「ふだんから」です。
   - id: cheoreom_gachi_q4
     sentenceKo: 십 년 만에 첫사랑을 만났어요? 정말 ____ 이야기네요.
@@ -102,7 +102,7 @@ questions:
     inputHint: 영화＋名詞の前に置く「〜のような」の形
     choices: [영화처럼, 영화 같는, 영화같이, 영화 같은]
     answer: 영화 같은
-    acceptedAnswers: [영화와 같은]
+    acceptedAnswers: [영화와 같은, 영화와도 같은]
     explanation: うしろの名詞（이야기）を説明する「〜のような」は같은です。같다は形容詞なので는はつきません。처럼や같이は「〜のように」で、動詞や形容詞にかかる形です。
   - id: cheoreom_gachi_q5
     sentenceKo: 왜 그래? 귀신이라도 ____ 얼굴이 하얘.

@@ -81,7 +81,7 @@ questions:
     inputHint: 현금＋「どれでもかまわない」を表す形
     choices: [현금든, 현금이던, 현금이든, 현금인지]
     answer: 현금이든
-    acceptedAnswers: [현금이든지, 현금이든 간에]
+    acceptedAnswers: [현금이든지, 현금이든 간에, 현금이든지 간에]
     explanation: パッチムのある名詞には이든をつけ、이は省けません。현금이던は「現金だった〜」という回想の形、현금인지は「現金なのか」です。
   - id: deunji_q3
     sentenceKo: 어디에 ____ 우리는 계속 친구야.
@@ -99,7 +99,7 @@ questions:
     inputHint: 말다＋「どれでもかまわない」を表す語尾
     choices: [마든, 말고, 말면, 말든]
     answer: 말든
-    acceptedAnswers: [말든지, 말든 간에]
+    acceptedAnswers: [말든지, 말든 간에, 말든지 간에]
     explanation: 「〜しようがしまいが」は-든 말든で、前後の両方に든をつけます。말다のㄹは消えません。말고は「〜しないで」、말면は「やめれば」で、믿든と対になりません。
   - id: deunji_q5
     sentenceKo: 과거에 무슨 일이 ____ 지금은 상관없어요.
