@@ -3,7 +3,6 @@ import type { Services } from '@/services/types';
 import { addDays } from 'date-fns/addDays';
 import { Platform } from 'react-native';
 
-
 import { devState } from './devState';
 import { BrowserTimePicker } from './standIns/BrowserTimePicker';
 import { createFakeReminder } from './standIns/fakeReminder';

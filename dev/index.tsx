@@ -3,7 +3,6 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { DevSettings, Platform } from 'react-native';
 
-
 import { ignoreMediaRejections } from './browser/ignoreMediaRejections';
 import { Workbench } from './browser/Workbench';
 import { createDevServices } from './createDevServices';

@@ -2,7 +2,6 @@ import { PALETTES } from '@/constants/colors';
 import { useRef, type CSSProperties, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-
 import { DEV_CONTROLS, type DevControl } from '../devControls';
 import { devState } from '../devState';
 

@@ -11,9 +11,10 @@ export function runExpoExport(
   const outputOption = ['--output-dir', path.resolve(outputDirectory)];
   execFileSync(
     process.execPath,
-    [cliPath, 'export', projectDirectory, ...outputOption, ...options],
+    [cliPath, 'export', ...outputOption, ...options],
     {
-      // The standard output lists all 1,800 clips.
+      cwd: projectDirectory,
+    // The standard output lists all 1,800 clips.
       stdio: ['ignore', 'ignore', 'inherit'],
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },

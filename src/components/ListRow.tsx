@@ -9,7 +9,9 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   label: string;
   title: string;
-  subtitle: ReactNode;
+  subtitle: string;
+  /** Follows `subtitle`, and moves to the next line as a whole if it does not fit. */
+  detail?: ReactNode;
   leading: ReactNode;
   trailing?: ReactNode;
   /** A second control, beside the row's own touch target. */
@@ -20,16 +22,20 @@ export interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { label, title, subtitle, leading, trailing, action, isExpanded, onPress, style } = props;
+  const { label, title, subtitle, detail, leading, trailing, action, isExpanded, onPress, style } =
+    props;
   return (
     <View style={[styles.row, action ? styles.withAction : styles.withoutAction, style]}>
       <Touchable label={label} aria-expanded={isExpanded} onPress={onPress} style={styles.target}>
         {leading}
         <View style={styles.texts}>
           <Text preset="title">{title}</Text>
-          <Text preset="secondary" color="textSecondary">
-            {subtitle}
-          </Text>
+          <View style={styles.subtitle}>
+            <Text preset="secondary" color="textSecondary" style={styles.subtitleText}>
+              {subtitle}
+            </Text>
+            {detail}
+          </View>
         </View>
         {trailing}
       </Touchable>
@@ -51,4 +57,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  subtitleText: { maxWidth: '100%' },
 });

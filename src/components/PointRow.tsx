@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,15 +9,13 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Text } from './Text';
 
-interface PointRowProps extends Pick<ListRowProps, 'trailing' | 'action' | 'onPress'> {
+interface PointRowProps extends Pick<ListRowProps, 'detail' | 'trailing' | 'action' | 'onPress'> {
   point: PointSummary;
-  /** Shown after the Japanese gloss. */
-  detail?: ReactNode;
   /** Read by screen readers in place of `detail` and `trailing`. */
   statusLabel?: string;
 }
 
-export function PointRow({ point, detail, statusLabel, ...props }: PointRowProps): ReactElement {
+export function PointRow({ point, statusLabel, ...props }: PointRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { order, title, meaningJa } = point;
@@ -26,15 +24,7 @@ export function PointRow({ point, detail, statusLabel, ...props }: PointRowProps
     <ListRow
       label={statusLabel ? `${label}、${statusLabel}` : label}
       title={title}
-      subtitle={
-        detail ? (
-          <>
-            {meaningJa} · {detail}
-          </>
-        ) : (
-          meaningJa
-        )
-      }
+      subtitle={meaningJa}
       leading={
         <View style={styles.number}>
           <Text preset="gridLabelBold" color="primaryText">

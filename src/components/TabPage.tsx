@@ -50,6 +50,7 @@ export function TabListPage<Item extends { id: string | number }>(
     <Screen>
       <FlatList
         ref={listRef}
+        testID="tab-list"
         data={items}
         keyExtractor={(item) => String(item.id)}
         renderItem={({ item, index }) => (

@@ -19,12 +19,10 @@ function ToastCard({ message, isError }: ToastCardProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'error' : 'success'}
-        size={24}
-      />
-      <Text style={styles.message}>{message}</Text>
+      <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="surface" size={24} />
+      <Text color="surface" style={styles.message}>
+        {message}
+      </Text>
     </View>
   );
 }
@@ -51,9 +49,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginHorizontal: PAGE_MARGIN,
     padding: CARD_GAP,
     borderRadius: RADIUS.button,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.text,
     boxShadow: `0 8px 24px ${colors.shadowStrong}`,
   },
   message: { flex: 1 },

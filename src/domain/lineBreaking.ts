@@ -12,8 +12,10 @@ const KANJI = /[一-龯々]/;
 const HIRAGANA = /[ぁ-ん]/;
 const WORD_JOINER = '\u2060';
 
+/** The last line of a paragraph starts at a word if that word is at most this long. */
+const MAX_LAST_WORD_LENGTH = 7;
 /** A shorter last line, such as 「す。」, looks like a mistake. */
-const MIN_LAST_LINE_LENGTH = 4;
+const MIN_LAST_LINE_LENGTH = 3;
 
 /** `prose` breaks wherever Japanese allows; `phrase` also keeps Japanese words whole. */
 export type BreakStyle = 'prose' | 'phrase';
@@ -34,31 +36,44 @@ function canBreakBetween(before: string, after: string, style: BreakStyle): bool
   return style === 'prose' || !isInsideJapaneseWord(before, after);
 }
 
+function listBreakOffsets(text: string, { start, end }: TextRange, style: BreakStyle): number[] {
+  const offsets: number[] = [];
+  for (let offset = start + 1; offset < end; offset += 1) {
+    if (canBreakBetween(text.charAt(offset - 1), text.charAt(offset), style)) offsets.push(offset);
+  }
+  return offsets;
+}
+
+/** Returns the greatest offset at which the last line of the paragraph `range` may start. */
+function findLastLineStart(text: string, { start, end }: TextRange): number {
+  const latestStart = end - MIN_LAST_LINE_LENGTH;
+  const tail = { start: Math.max(start, end - MAX_LAST_WORD_LENGTH - 1), end: latestStart + 1 };
+  return listBreakOffsets(text, tail, 'phrase').at(-1) ?? latestStart;
+}
+
 /** Splits `range` of `text` into the segments between which a line may break. */
 export function splitIntoSegments(text: string, range: TextRange, style: BreakStyle): TextRange[] {
-  const segments: TextRange[] = [];
-  let start = range.start;
-  for (let offset = range.start + 1; offset < range.end; offset += 1) {
-    const before = text.charAt(offset - 1);
-    const leavesShortLine =
-      style === 'prose' && before !== ' ' && range.end - offset < MIN_LAST_LINE_LENGTH;
-    if (!leavesShortLine && canBreakBetween(before, text.charAt(offset), style)) {
-      segments.push({ start, end: offset });
-      start = offset;
-    }
-  }
-  return start < range.end ? [...segments, { start, end: range.end }] : segments;
+  if (range.start === range.end) return [];
+  const lastBreak = style === 'prose' ? findLastLineStart(text, range) : range.end;
+  const breakOffsets = listBreakOffsets(text, range, style).filter((offset) => offset <= lastBreak);
+  return [range.start, ...breakOffsets].map((start, index) => ({
+    start,
+    end: breakOffsets[index] ?? range.end,
+  }));
 }
 
 /**
- * Returns `range` of `text` with U+2060 inside each Korean word. Android's text layout otherwise
- * breaks a line between any two Hangul syllables.
+ * Returns `range` of `text` with U+2060 inside each Korean word and in the text's last word, for
+ * ordinary `Text`. Android's text layout otherwise breaks between any two Hangul syllables.
  */
 export function joinWords(text: string, range: TextRange): string {
+  const lastLineStart = findLastLineStart(text, { start: 0, end: text.length });
   let joined = '';
   for (let offset = range.start; offset < range.end; offset += 1) {
-    if (isInsideWord(text.charAt(offset - 1), text.charAt(offset))) joined += WORD_JOINER;
-    joined += text.charAt(offset);
+    const [before, after] = [text.charAt(offset - 1), text.charAt(offset)];
+    const isInLastWord = offset > lastLineStart && HIRAGANA.test(after);
+    if (isInLastWord || isInsideWord(before, after)) joined += WORD_JOINER;
+    joined += after;
   }
   return joined;
 }

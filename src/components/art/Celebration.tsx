@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { applyOpacity, CONFETTI_COLORS } from '@/constants/colors';
+import { CONFETTI_COLORS } from '@/constants/colors';
 import { DURATION_MS } from '@/constants/motion';
 import { useTheme } from '@/hooks/useTheme';
 import { useTimedValue } from '@/hooks/useTimedValue';
@@ -11,8 +12,7 @@ import { Mascot } from './Art';
 import { PopIn } from './PopIn';
 
 const PIECE_COUNT = 14;
-/** The glow is a stack of faint discs with these diameters. */
-const GLOW_SIZES = [216, 180, 148];
+const GLOW_SIZE = 280;
 
 function ConfettiPiece({
   index,
@@ -36,13 +36,19 @@ function ConfettiPiece({
 
 /** Presents a newly won prize with a glow, a burst of confetti and the cheering mascot. */
 export function Celebration({ children }: { children: ReactNode }): ReactElement {
-  const backgroundColor = applyOpacity(useTheme().colors.gold, 0.08);
+  const { gold } = useTheme().colors;
   const progress = useTimedValue(1, DURATION_MS.long, 0);
   return (
     <View testID="celebration" style={styles.stage}>
-      {GLOW_SIZES.map((size) => (
-        <View key={size} style={[styles.glow, { width: size, height: size, backgroundColor }]} />
-      ))}
+      <Svg width={GLOW_SIZE} height={GLOW_SIZE} viewBox="0 0 2 2" style={styles.glow}>
+        <Defs>
+          <RadialGradient id="glow">
+            <Stop offset="0.3" stopColor={gold} stopOpacity={0.35} />
+            <Stop offset="1" stopColor={gold} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle cx={1} cy={1} r={1} fill="url(#glow)" />
+      </Svg>
       {Array.from({ length: PIECE_COUNT }, (_, index) => (
         <ConfettiPiece key={index} index={index} progress={progress} />
       ))}
@@ -56,7 +62,7 @@ export function Celebration({ children }: { children: ReactNode }): ReactElement
 
 const styles = StyleSheet.create({
   stage: { width: 288, height: 232, alignItems: 'center', justifyContent: 'center' },
-  glow: { position: 'absolute', borderRadius: 108 },
+  glow: { position: 'absolute' },
   piece: { position: 'absolute', width: 7, height: 13, borderRadius: 3 },
   mascot: { position: 'absolute', right: 0, bottom: 0 },
 });

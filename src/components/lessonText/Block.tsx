@@ -34,8 +34,8 @@ export const Block = memo(function Block({ block }: { block: LessonBlock }): Rea
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  paragraph: { marginTop: 14 },
-  heading: { flexDirection: 'row', gap: 8, marginTop: 24, marginBottom: -4 },
+  paragraph: { marginTop: 16 },
+  heading: { flexDirection: 'row', gap: 8, marginTop: 24, marginBottom: -6 },
   headingBar: { width: 4, marginVertical: 3, borderRadius: 2, backgroundColor: colors.primary },
   headingText: { flex: 1 },
   note: {

@@ -20,15 +20,16 @@ export function LessonArticle({
   footer,
 }: LessonArticleProps): ReactElement {
   const usageBlockCount = useIncrementalCount(lesson.usage.blocks.length);
+  const isComplete = usageBlockCount === lesson.usage.blocks.length;
   const cardProps = { lesson, highlighterMode };
   return (
-    <ScreenBody testID="lesson-article">
+    <ScreenBody testID={isComplete ? 'lesson-article-complete' : undefined}>
       <TitleBlock lesson={lesson} />
       <FieldCard {...cardProps} field="explanation" blockCount={lesson.explanation.blocks.length} />
       {usageBlockCount > 0 && (
         <FieldCard {...cardProps} field="usage" blockCount={usageBlockCount} />
       )}
-      {usageBlockCount === lesson.usage.blocks.length && footer}
+      {isComplete && footer}
     </ScreenBody>
   );
 }

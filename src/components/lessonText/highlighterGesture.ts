@@ -18,21 +18,46 @@ interface HighlighterGestureOptions {
   onTap: (point: Point) => void;
 }
 
-/** A sideways drag or a long press traces; a vertical drag is left to the scroll view. */
-export function createHighlighterGesture(options: HighlighterGestureOptions): ComposedGesture {
-  const { testId, isEnabled, findOffset, onTrace, onCommit, onTap } = options;
+interface Tracer {
+  setAnchor(point: Point): void;
+  extendTrace(point: Point): void;
+  endTrace(point: Point, isSuccess: boolean): void;
+}
+
+/**
+ * The callbacks are methods because the worklets Babel plugin rewrites a function passed directly
+ * to a gesture, even with `runOnJS`, and gives it a private copy of every variable it closes over.
+ */
+function createTracer({ findOffset, onTrace, onCommit }: HighlighterGestureOptions): Tracer {
   let anchorOffset: number | undefined;
   let tracedRange: TextRange | null = null;
+  return {
+    setAnchor(point) {
+      anchorOffset = findOffset(point);
+    },
 
-  function extendTrace(point: Point): void {
-    const offset = findOffset(point);
-    if (anchorOffset === undefined || offset === undefined) return;
-    const start = Math.min(anchorOffset, offset);
-    const end = Math.max(anchorOffset, offset) + 1;
-    if (start === tracedRange?.start && end === tracedRange.end) return;
-    tracedRange = { start, end };
-    onTrace(tracedRange);
-  }
+    extendTrace(point) {
+      const offset = findOffset(point);
+      if (anchorOffset === undefined || offset === undefined) return;
+      const start = Math.min(anchorOffset, offset);
+      const end = Math.max(anchorOffset, offset) + 1;
+      if (start === tracedRange?.start && end === tracedRange.end) return;
+      tracedRange = { start, end };
+      onTrace(tracedRange);
+    },
+
+    endTrace(_point, isSuccess) {
+      if (isSuccess && tracedRange) onCommit(tracedRange);
+      tracedRange = null;
+      onTrace(null);
+    },
+  };
+}
+
+/** A sideways drag or a long press traces; a vertical drag is left to the scroll view. */
+export function createHighlighterGesture(options: HighlighterGestureOptions): ComposedGesture {
+  const { testId, isEnabled, onTap } = options;
+  const tracer = createTracer(options);
 
   function createPan(name: string): PanGesture {
     return (
@@ -42,17 +67,11 @@ export function createHighlighterGesture(options: HighlighterGestureOptions): Co
         .maxPointers(1)
         .runOnJS(true)
         // By the time of `onStart` the finger has already left the first character.
-        .onBegin((point) => {
-          anchorOffset = findOffset(point);
-        })
-        .onStart(extendTrace)
-        .onUpdate(extendTrace)
+        .onBegin(tracer.setAnchor)
+        .onStart(tracer.extendTrace)
+        .onUpdate(tracer.extendTrace)
         // Not `onFinalize`: the pan that loses the race fires that too.
-        .onEnd((_event, isSuccess) => {
-          if (isSuccess && tracedRange) onCommit(tracedRange);
-          tracedRange = null;
-          onTrace(null);
-        })
+        .onEnd(tracer.endTrace)
     );
   }
 
@@ -64,6 +83,7 @@ export function createHighlighterGesture(options: HighlighterGestureOptions): Co
     Gesture.Tap()
       .withTestId(`${testId}-tap`)
       .enabled(isEnabled)
+      .maxDuration(LONG_PRESS_MS)
       .maxDistance(SCROLL_DISTANCE)
       .runOnJS(true)
       .onEnd((point, isSuccess) => {

@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
+import { Chip } from '../Chip';
+import { CourseText } from '../CourseText';
 import { Dialog } from '../Dialog';
 import { LinkButton } from '../LinkButton';
-import { Text } from '../Text';
 
 export function KeyboardHelpLink(): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const steps = t(Platform.OS === 'ios' ? 'solve.keyboardIos' : 'solve.keyboardAndroid', {
+    returnObjects: true,
+  });
 
   function openHelp(): void {
     Keyboard.dismiss();
@@ -24,11 +28,19 @@ export function KeyboardHelpLink(): ReactElement {
           dismissLabel={t('common.close')}
           onDismiss={() => setIsOpen(false)}
         >
-          <Text preset="explanation">
-            {t(Platform.OS === 'ios' ? 'solve.keyboardIos' : 'solve.keyboardAndroid')}
-          </Text>
+          {steps.map((step, index) => (
+            <View key={step} style={styles.step}>
+              <Chip label={String(index + 1)} />
+              <CourseText text={step} style={styles.stepText} />
+            </View>
+          ))}
         </Dialog>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  stepText: { flex: 1 },
+});

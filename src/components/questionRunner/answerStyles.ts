@@ -14,7 +14,7 @@ export const useAnswerStyles = createStylesHook(({ colors }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
-  focused: { borderColor: colors.primary, outlineWidth: 0 },
+  focused: { borderColor: colors.primary, outlineStyle: 'solid', outlineWidth: 0 },
   correct: { borderColor: colors.success, backgroundColor: colors.successSurface },
   wrong: { borderColor: colors.error },
 }));

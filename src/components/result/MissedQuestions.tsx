@@ -28,12 +28,13 @@ function MissedQuestion({ question, record, number }: MissedQuestionProps): Reac
   const status = t(record.correctFinal ? 'result.missedRetried' : 'result.missedWrong', {
     n: number,
   });
+  const title = t('feedback.answerIs', { answer: question.answer });
   return (
     <View>
       <ListRow
-        label={`${question.answer}、${status}`}
+        label={`${title}、${status}`}
         isExpanded={isExpanded}
-        title={question.answer}
+        title={title}
         subtitle={status}
         leading={<GradeIcon grade="wrong" />}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}

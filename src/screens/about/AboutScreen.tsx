@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { CourseText } from '@/components/CourseText';
 import { IconTile } from '@/components/IconTile';
 import { Logo } from '@/components/Logo';
 import { Screen, ScreenBody } from '@/components/Screen';
@@ -35,7 +36,7 @@ export function AboutScreen(): ReactElement {
                 {t(`about.${key}.title`)}
               </Text>
             </View>
-            <Text color="textSecondary">{t(`about.${key}.body`)}</Text>
+            <CourseText color="textSecondary" text={t(`about.${key}.body`)} />
           </Card>
         ))}
       </ScreenBody>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
 import { PointRow } from '@/components/PointRow';
-import { Emphasis } from '@/components/Text';
+import { Text } from '@/components/Text';
 import type { PointSummary } from '@/content/types';
 import { countDaysBetween } from '@/domain/localDate';
 import { REVIEW_COUNT, type ScheduledReview } from '@/domain/reviewSchedule';
@@ -19,7 +19,11 @@ export function ReviewRow({ review }: { review: ScheduledReview<PointSummary> })
   return (
     <PointRow
       point={review}
-      detail={overdueDays > 0 ? <Emphasis color="accent">{dueLabel}</Emphasis> : dueLabel}
+      detail={
+        <Text preset="secondaryBold" color={overdueDays > 0 ? 'accent' : 'textSecondary'}>
+          {dueLabel}
+        </Text>
+      }
       statusLabel={`${t('review.stageLabel', { n: reviewNumber })}、${dueLabel}`}
       trailing={
         <Chip

@@ -7,6 +7,7 @@ import { MascotCard } from '@/components/MascotCard';
 import { MascotMessage } from '@/components/MascotMessage';
 import { PointRow } from '@/components/PointRow';
 import { TabListPage, TabPage, TabTitle } from '@/components/TabPage';
+import { Text } from '@/components/Text';
 import { WeakStarButton } from '@/components/WeakStarButton';
 import { POINTS } from '@/content/course';
 import { QUESTIONS_PER_LESSON, type PointSummary } from '@/content/types';
@@ -24,7 +25,13 @@ function WeakRow({ point }: { point: PointSummary }): ReactElement {
   return (
     <PointRow
       point={point}
-      detail={scoreLabel}
+      detail={
+        scoreLabel && (
+          <Text preset="secondaryBold" color="textSecondary">
+            {scoreLabel}
+          </Text>
+        )
+      }
       statusLabel={scoreLabel}
       action={<WeakStarButton point={point} />}
       onPress={() => navigation.navigate('Lesson', { pointId: point.id, type: 'weak' })}

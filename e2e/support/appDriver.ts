@@ -1,0 +1,130 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { getPoint } from '@/content/course';
+import { isQuestQuestion, type RunnerQuestion } from '@/stores/attemptPlan';
+
+import type { DevState } from '../../dev/devState';
+import type { Sample } from '../../dev/sampleProgress';
+import { findQuestionByTestId, listDistractors } from '../../test/support/courseQuestions';
+
+/** Operates the dev entry as a learner would. */
+export class AppDriver {
+  constructor(readonly page: Page) {}
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getTab(name: string): Locator {
+    return this.page.getByRole('tab', { name });
+  }
+
+  getPointRow(pointId: string): Locator {
+    return this.getButton(new RegExp(`^No\\.${getPoint(pointId).order} `));
+  }
+
+  /** Waits out the double-tap shield first; Playwright would scroll the page while retrying. */
+  async tapControl(control: Locator): Promise<void> {
+    await this.page.waitForFunction(() => !document.querySelector('[data-testid="tap-shield"]'));
+    await control.tap();
+  }
+
+  async tapButton(name: string | RegExp): Promise<void> {
+    await this.tapControl(this.getButton(name));
+  }
+
+  async tapOption(name: string | RegExp): Promise<void> {
+    await this.tapControl(this.page.getByRole('radio', { name }));
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.getTab(name).tap();
+  }
+
+  async setDevState(changes: Partial<DevState>): Promise<void> {
+    await this.page.evaluate((state) => devApi.setState(state), changes);
+  }
+
+  async launchFresh(): Promise<void> {
+    await this.page.goto('/');
+    await this.getButton(/^初級/).waitFor();
+  }
+
+  /** Replaces the stored data with `sample` and restarts on Home. */
+  async loadSample(sample: Sample): Promise<void> {
+    await this.page.evaluate((data) => devApi.writeSample(data), sample);
+    await this.restart();
+  }
+
+  async launchWithSample(sample: Sample): Promise<void> {
+    await this.launchFresh();
+    await this.loadSample(sample);
+  }
+
+  async restart(): Promise<void> {
+    await this.page.reload();
+    await this.getTab('ホーム').waitFor();
+  }
+
+  /** Scrolls Home until the virtualized list has mounted `row`, and centers it. */
+  async scrollToRow(row: Locator): Promise<void> {
+    while ((await row.count()) === 0) {
+      await this.page
+        .getByTestId('tab-list')
+        .first()
+        .evaluate((list) => list.scrollBy(0, 400));
+      await this.page.waitForTimeout(50);
+    }
+    await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
+  /** Opens a lesson from Home and waits until its last block has mounted. */
+  async openLesson(pointId: string): Promise<void> {
+    const levelName = { beginner: '初級', intermediate: '中級', advanced: '上級' }[
+      getPoint(pointId).level
+    ];
+    const row = this.getPointRow(pointId);
+    if ((await row.count()) === 0) await this.tapOption(levelName);
+    await this.scrollToRow(row);
+    await row.tap();
+    await this.page.getByTestId('lesson-article-complete').waitFor();
+  }
+
+  async goToSolve(): Promise<void> {
+    await this.tapButton('例文を聞く');
+    await this.tapButton('問題を解く');
+  }
+
+  async getQuestion(): Promise<RunnerQuestion> {
+    const testId = await this.page.getByTestId(/^question-/).getAttribute('data-testid');
+    return findQuestionByTestId(testId ?? '');
+  }
+
+  async chooseCorrect(): Promise<void> {
+    await this.tapButton((await this.getQuestion()).answer);
+  }
+
+  async chooseWrong(): Promise<void> {
+    await this.tapButton(listDistractors(await this.getQuestion())[0] ?? '');
+  }
+
+  async submitText(text: string): Promise<void> {
+    await this.page.getByRole('textbox').fill(text);
+    await this.tapButton('答え合わせ');
+  }
+
+  /** Answers `questionCount` questions, the first `wrongCount` of them wrongly. */
+  async answerQuestions(questionCount: number, wrongCount = 0): Promise<void> {
+    for (let index = 0; index < questionCount; index += 1) {
+      const question = await this.getQuestion();
+      await (index < wrongCount ? this.chooseWrong() : this.chooseCorrect());
+      if (index < wrongCount && !isQuestQuestion(question)) await this.tapButton('答えを見る');
+      await this.tapButton(/^(つぎの問題へ|結果を見る)$/);
+    }
+  }
+
+  async completeLesson(wrongCount = 0): Promise<void> {
+    await this.goToSolve();
+    await this.answerQuestions(5, wrongCount);
+  }
+}
