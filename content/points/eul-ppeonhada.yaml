@@ -72,7 +72,7 @@ questions:
     inputHint: 쏟다＋「危うく〜するところだった」・ヘヨ体
     choices: [쏟은 뻔했어요, 쏟을 뻔했어요, 쏟는 뻔했어요, 쏟아 버렸어요]
     answer: 쏟을 뻔했어요
-    acceptedAnswers: [쏟을뻔했어요, 쏟을 뻔했네요]
+    acceptedAnswers: [쏟을뻔했어요, 쏟을 뻔했네요, 쏟아 버릴 뻔했어요]
     explanation: パッチムのある語幹には을 뻔했어요をつけます。過去の話でも、前を은や는にはしません。쏟아 버렸어요は、実際に「こぼしてしまいました」です。
   - id: eul_ppeonhada_q2
     sentenceKo: 동생 결혼식에서 축사를 하다가 ____.
@@ -81,7 +81,7 @@ questions:
     inputHint: 울다＋「危うく〜するところだった」・ヘヨ体
     choices: [울을 뻔했어요, 운 뻔했어요, 울 뻔해요, 울 뻔했어요]
     answer: 울 뻔했어요
-    acceptedAnswers: [울뻔했어요, 울 뻔했네요]
+    acceptedAnswers: [울뻔했어요, 울 뻔했네요, 울어 버릴 뻔했어요]
     explanation: ㄹ語幹には을を足さず、울 뻔했어요とします。過去連体形の운にはつきません。済んだ出来事なので、現在形の뻔해요にもしません。
   - id: eul_ppeonhada_q3
     sentenceKo: 목소리가 아들이랑 똑같아서 나도 ____.
@@ -99,7 +99,7 @@ questions:
     inputHint: 못＋타다＋「危うく〜するところだった」・ヘヨ体
     choices: [탈 뻔했어요, 탈 수 없었어요, 못 탈 뻔했어요, 못 탄 뻔했어요]
     answer: 못 탈 뻔했어요
-    acceptedAnswers: [타지 못할 뻔했어요, 못 탈뻔했어요, 못 탈 뻔했네요]
+    acceptedAnswers: [타지 못할 뻔했어요, 못 탈뻔했어요, 못 탈 뻔했네요, 타지 못할뻔했어요]
     explanation: 免れたのは「乗れないこと」なので、못 탈に뻔했어요を続けます。実際には乗れています。탈 뻔했어요は「乗るところでした」、탈 수 없었어요は「乗れませんでした」で、どちらも乗っていません。前を탄にはしません。
   - id: eul_ppeonhada_q5
     sentenceKo: 회의가 있는 걸 ____ 알림 덕분에 생각났어요.
