@@ -1,3 +1,6 @@
+// Set before the workers start, so that every test has the same local midnight.
+process.env.TZ = 'Asia/Tokyo';
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@assets/(.*)$': '<rootDir>/assets/$1',
@@ -21,6 +24,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    transform: { '\\.mp3$': '<rootDir>/test/support/audioTransformer.js' },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.ts'],
@@ -36,6 +40,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupNode.ts'],
       testMatch: ['<rootDir>/{src,scripts,test}/**/*.test.ts'],
       moduleNameMapper,
       transformIgnorePatterns,

@@ -1,4 +1,3 @@
-import { POINT_COUNT, QUEST_COUNT } from './courseShape';
 import { exitOnIssues } from './issues';
 import { compileCourse } from './output/compileCourse';
 import { renderGeneratedFiles, writeGeneratedFiles } from './output/generatedFiles';
@@ -12,14 +11,13 @@ import { validateSyllabus } from './validation/validateSyllabus';
 
 const context = loadValidationContext();
 const { sourceFiles, issues } = readSourceFiles(listCourseFiles());
-const isCourseComplete = sourceFiles.length >= POINT_COUNT + QUEST_COUNT;
 
 exitOnIssues([
   ...issues,
   ...validateSyllabus(context),
   ...validateSourceFiles(sourceFiles, context),
   ...filterLessonFiles(sourceFiles).flatMap(validateClips),
-  ...(isCourseComplete ? validateCourseTotals(sourceFiles) : []),
+  ...validateCourseTotals(sourceFiles),
 ]);
 
 const course = compileCourse(sourceFiles, context.syllabus);
