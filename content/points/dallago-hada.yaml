@@ -75,7 +75,7 @@ questions:
   - id: dallago_hada_q2
     sentenceKo: 기내가 추워서 승무원에게 담요를 ____ 했어요.
     pronunciation: 기내가 추워서 승무워네게 담뇨를 달라고 해써요.
-    hintJa: 機内が寒かったので、乗務員に（私に）毛布を**くださいと**言いました。
+    hintJa: 機内が寒かったので、乗務員に毛布を**くださいと**言いました。
     inputHint: 주세요を引用する形に
     choices: [주자고, 준다고, 달라고, 드리라고]
     answer: 달라고

@@ -67,8 +67,8 @@ examples:
 
 questions:
   - id: eun_modifier_q1
-    sentenceKo: 아까 ____ 파일은 확인하셨어요?
-    pronunciation: 아까 보낸 파이른 화긴하셔써요?
+    sentenceKo: 아까 제가 ____ 파일은 확인하셨어요?
+    pronunciation: 아까 제가 보낸 파이른 화긴하셔써요?
     hintJa: さっき私が**送った**ファイルは確認なさいましたか。
     inputHint: 보내다・連体形
     choices: [보내는, 보낸, 보낼, 보내은]
