@@ -73,7 +73,7 @@ questions:
     explanation: 덥다はㅂ変則です。ㅂが우に変わり、어요と合わさって더워요になります。ㅂを残したり、ただ落としたりはしません。와になるのは돕다と곱다だけです。
   - id: bieup_hieut_irregular_q2
     sentenceKo: 저기 ____ 간판이 보이죠? 그 가게예요.
-    pronunciation: 저기 노란 간파니 보이죠? 그 가게예요.
+    pronunciation: 저기 노란 간파니 보이조? 그 가게예요.
     hintJa: あそこに**黄色い**看板が見えるでしょう？その店です。
     inputHint: 노랗다・連体形
     choices: [노랗은, 노라운, 노랜, 노란]

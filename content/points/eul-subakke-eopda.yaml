@@ -60,7 +60,7 @@ examples:
     ja: 君を守るには、**去るしかなかったんだ**。
   - id: eul_subakke_eopda_e3
     ko: 이틀이나 끓인 국물이니까 **맛있을 수밖에 없죠**.
-    pronunciation: 이트리나 끄린 궁무리니까 마시쓸쑤바께 업쬬.
+    pronunciation: 이트리나 끄린 궁무리니까 마시쓸쑤바께 업쪼.
     ja: 2日も煮込んだスープですから、**おいしいに決まっていますよ**。
   - id: eul_subakke_eopda_e4
     ko: 저렇게 웃는데 누구든 **반할 수밖에**.

@@ -48,7 +48,7 @@ usage: |
 examples:
   - id: neun_isang_e1
     ko: 돈을 받고 **일하는 이상** 대충 할 수는 없죠.
-    pronunciation: 도늘 받꼬 일하느니상 대충 할쑤는 업쬬.
+    pronunciation: 도늘 받꼬 일하느니상 대충 할쑤는 업쪼.
     ja: お金をもらって**働く以上**、いいかげんにはできませんよ。
   - id: neun_isang_e2
     ko: 비밀을 **알게 된 이상** 너도 이제 공범이야.
