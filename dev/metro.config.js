@@ -1,10 +1,3 @@
-const path = require('node:path');
+const { createMetroConfig } = require('./createMetroConfig');
 
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [...config.watchFolders, path.resolve(__dirname, '..')];
-// expo-sqlite runs as WebAssembly in the browser.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -22,6 +22,7 @@ export function BrowserTimePicker({ value, label, onChange }: TimePickerProps): 
         height: MIN_TOUCH_SIZE,
         padding: '0 12px',
         border: 0,
+        appearance: 'none',
         borderRadius: RADIUS.tile,
         font: `15px ${FONT_BOLD}`,
         color: colors.primaryText,

@@ -7,6 +7,8 @@ import type { DevState } from '../../dev/devState';
 import type { Sample } from '../../dev/sampleProgress';
 import { findQuestionByTestId, listDistractors } from '../../test/support/courseQuestions';
 
+const LEVEL_NAMES = { beginner: '初級', intermediate: '中級', advanced: '上級' };
+
 /** Operates the dev entry as a learner would. */
 export class AppDriver {
   constructor(readonly page: Page) {}
@@ -25,7 +27,7 @@ export class AppDriver {
 
   /** Waits out the double-tap shield first; Playwright would scroll the page while retrying. */
   async tapControl(control: Locator): Promise<void> {
-    await this.page.waitForFunction(() => !document.querySelector('[data-testid="tap-shield"]'));
+    await this.page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
     await control.tap();
   }
 
@@ -62,7 +64,7 @@ export class AppDriver {
   }
 
   async restart(): Promise<void> {
-    await this.page.reload();
+    await this.page.goto('/');
     await this.getTab('ホーム').waitFor();
   }
 
@@ -78,16 +80,23 @@ export class AppDriver {
     await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   }
 
+  /** Switches Home to the point's level if necessary and scrolls to its row. */
+  async revealPointRow(pointId: string): Promise<Locator> {
+    const row = this.getPointRow(pointId);
+    if ((await row.count()) === 0) await this.tapOption(LEVEL_NAMES[getPoint(pointId).level]);
+    await this.scrollToRow(row);
+    return row;
+  }
+
   /** Opens a lesson from Home and waits until its last block has mounted. */
   async openLesson(pointId: string): Promise<void> {
-    const levelName = { beginner: '初級', intermediate: '中級', advanced: '上級' }[
-      getPoint(pointId).level
-    ];
-    const row = this.getPointRow(pointId);
-    if ((await row.count()) === 0) await this.tapOption(levelName);
-    await this.scrollToRow(row);
-    await row.tap();
+    await (await this.revealPointRow(pointId)).tap();
     await this.page.getByTestId('lesson-article-complete').waitFor();
+  }
+
+  async leaveAttempt(): Promise<void> {
+    await this.tapButton('閉じる');
+    await this.tapButton('やめる');
   }
 
   async goToSolve(): Promise<void> {

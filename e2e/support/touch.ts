@@ -52,6 +52,10 @@ export class Finger {
     await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
+  async cancel(): Promise<void> {
+    await this.session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  }
+
   /** Presses `from`, starts sideways as a stroke does, and moves to `to` without lifting. */
   async trace(from: Point, to: Point): Promise<void> {
     await this.press(from);

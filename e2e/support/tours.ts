@@ -78,7 +78,7 @@ const tourPractice: Tour = async (app, visitState) => {
   await visitState('solve-input');
   await app.tapButton('ハングルを入力するには');
   await visitState('dialog-keyboard-help');
-  await app.page.getByRole('dialog').getByRole('button', { name: '閉じる' }).tap();
+  await app.tapControl(app.page.getByRole('dialog').getByRole('button', { name: '閉じる' }));
   await app.tapButton('答え合わせ');
   await visitState('solve-input-wrong');
   await app.tapButton('もう一度');

@@ -1,0 +1,1 @@
+module.exports = { name: 'Baseline', slug: 'mamekan-baseline', platforms: ['web'] };
