@@ -21,7 +21,9 @@ export function createServices(): Services {
     clock: systemClock,
     random: Math.random,
     lifecycle: appLifecycle,
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    // Android remounts `App` when it recreates the activity. A shared connection would be closed
+    // under the new mount as soon as the old one is garbage-collected.
+    openDatabase: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
     firstLaunchFlag,
     clipPlayer: createClipPlayer(),
     musicPlayer: createMusicPlayer(),

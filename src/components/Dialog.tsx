@@ -9,6 +9,7 @@ import { CARD_GAP, RADIUS } from '@/constants/spacing';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 
 import { Button, type ButtonProps } from './Button';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -42,7 +43,7 @@ export function Dialog(props: DialogProps): ReactElement {
       backdropOpacity={0.55}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
-      style={{ marginHorizontal: 24, marginTop: top + CARD_GAP, marginBottom: bottom + CARD_GAP }}
+      style={[styles.modal, { paddingTop: top + CARD_GAP, paddingBottom: bottom + CARD_GAP }]}
     >
       <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
@@ -61,11 +62,13 @@ export function Dialog(props: DialogProps): ReactElement {
           </View>
         </ScrollView>
       </View>
+      <TapShield />
     </Modal>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  modal: { margin: 0, paddingHorizontal: 24 },
   dialog: { flexShrink: 1, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
   content: { gap: CARD_GAP, padding: 20, paddingTop: 28 },
   actions: { gap: 8, marginTop: 8 },

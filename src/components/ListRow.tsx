@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CARD_GAP, CARD_PADDING } from '@/constants/spacing';
 
+import { CourseText } from './CourseText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,7 +30,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       <Touchable label={label} aria-expanded={isExpanded} onPress={onPress} style={styles.target}>
         {leading}
         <View style={styles.texts}>
-          <Text preset="title">{title}</Text>
+          <CourseText preset="title" text={title} />
           <View style={styles.subtitle}>
             <Text preset="secondary" color="textSecondary" style={styles.subtitleText}>
               {subtitle}

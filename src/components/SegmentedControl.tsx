@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value> {
   values: readonly Value[];
   selectedValue: Value;
   getValueLabel: (value: Value) => string;
+  /** Growing segments make Yoga stretch the whole control, so only a full-width one has them. */
+  isFullWidth?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -20,11 +22,16 @@ export function SegmentedControl<Value extends string | number>({
   values,
   selectedValue,
   getValueLabel,
+  isFullWidth = false,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isFullWidth && styles.wrappingTrack]}
+    >
       {values.map((value) => {
         const isSelected = value === selectedValue;
         return (
@@ -34,7 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             label={getValueLabel(value)}
             onPress={() => onChange(value)}
-            style={styles.segment}
+            style={[styles.segment, isFullWidth && styles.growingSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text preset="secondaryBold" color={isSelected ? 'primaryText' : 'textSecondary'}>
@@ -52,11 +59,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   track: {
     maxWidth: '100%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: RADIUS.button,
     backgroundColor: colors.border,
   },
-  segment: { flexGrow: 1, padding: 4 },
+  wrappingTrack: { flexWrap: 'wrap' },
+  segment: { padding: 4 },
+  growingSegment: { flexGrow: 1 },
   thumb: {
     minWidth: 48,
     minHeight: 36,

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -9,6 +10,9 @@ import {
 } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+
+/** iOS has no trait for `tab`, so VoiceOver would not announce one as a control. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   label: string;

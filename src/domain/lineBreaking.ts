@@ -7,6 +7,8 @@ const NO_LINE_START =
 const NO_LINE_END = /[（「『【〔〈《｛［([〜→]/;
 /** Characters of a Korean or Latin word, including forms such as `-(으)니까` and `[먹꼬]`. */
 const WORD_CHARACTER = /[가-힣ㄱ-ㅣ!-~]/;
+/** A digit or jamo that forms one term with the kanji after it, as in 1文字 and ㄹ語幹. */
+const TERM_PREFIX = /[0-9ㄱ-ㅣ]/;
 const KATAKANA = /[ァ-ヶー]/;
 const KANJI = /[一-龯々]/;
 const HIRAGANA = /[ぁ-ん]/;
@@ -33,6 +35,7 @@ function isInsideJapaneseWord(before: string, after: string): boolean {
 function canBreakBetween(before: string, after: string, style: BreakStyle): boolean {
   if (NO_LINE_START.test(after) || NO_LINE_END.test(before)) return false;
   if (isInsideWord(before, after)) return false;
+  if (TERM_PREFIX.test(before) && KANJI.test(after)) return false;
   return style === 'prose' || !isInsideJapaneseWord(before, after);
 }
 

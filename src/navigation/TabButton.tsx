@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { TAB_ROLE, Touchable } from '@/components/Touchable';
 import { RADIUS } from '@/constants/spacing';
 import { createStylesHook } from '@/hooks/useTheme';
 
@@ -32,7 +32,7 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
   const color = isSelected ? 'onPrimary' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       label={badgeCount > 0 ? t('tab.withBadge', { name: title, n: badgeCount }) : title}
       onPress={onPress}

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { TimePicker } from '@/components/TimePicker';
+import { TAB_ROLE } from '@/components/Touchable';
 import { getPoint } from '@/content/course';
 import { showNotice } from '@/services/notice';
 import { isQuestQuestion } from '@/stores/attemptPlan';
@@ -55,7 +56,7 @@ export function selectOption(name: Name) {
 }
 
 export function openTab(name: string) {
-  return pressControl(new RegExp(`^${name}`), 'tab');
+  return pressControl(new RegExp(`^${name}(、|$)`), TAB_ROLE);
 }
 
 /** Matches the label of a point's row in any list. */

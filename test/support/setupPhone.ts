@@ -15,5 +15,14 @@ jest.mock(
 
 jest.mock('expo-audio', () => jest.requireActual('./fakeExpoAudio'));
 
+// jest-expo has no mock for the Android pickers' native modules.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  return {
+    ...registry,
+    getEnforcing: (name: string) => (/^RNC\w+Picker$/.test(name) ? {} : registry.getEnforcing(name)),
+  };
+});
+
 // The preset's components have no layout.
 for (const Component of [Text, View]) Component.prototype.getBoundingClientRect = measureOnGrid;

@@ -65,5 +65,6 @@ const useStyles = createStylesHook(({ colors, textStyles }) => ({
   },
   circle: { width: 15, height: 15, borderRadius: 8, borderWidth: 2, borderColor: colors.success },
   texts: { flex: 1, gap: 2 },
-  gloss: { rowGap: 0 },
+  // The left half of a full-width parenthesis is blank.
+  gloss: { rowGap: 0, marginLeft: -6 },
 }));

@@ -11,6 +11,7 @@ import { useTimedValue } from '@/hooks/useTimedValue';
 
 import { Mascot } from '../art/Art';
 import type { MascotPose } from '../art/mascotSvg';
+import { CourseText } from '../CourseText';
 import { Text } from '../Text';
 
 const SLIDE_DISTANCE = 48;
@@ -49,7 +50,7 @@ export function FeedbackSheet(props: FeedbackSheetProps): ReactElement {
             <Text role="heading" preset="question" color={titleColor}>
               {title}
             </Text>
-            {message !== undefined && <Text>{message}</Text>}
+            {message !== undefined && <CourseText text={message} />}
           </View>
           {accessory}
         </View>

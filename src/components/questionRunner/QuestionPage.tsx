@@ -49,7 +49,13 @@ export function QuestionPage(): ReactElement {
   }
 
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" onLayout={scrollAnchorIntoView}>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      // iOS would clamp the scroll to the bounds from before the keyboard animation.
+      scrollToOverflowEnabled
+      onLayout={scrollAnchorIntoView}
+    >
       <View ref={contentRef} style={[styles.content, { paddingBottom }]}>
         <RunnerToolbar />
         <Card testID={`question-${question.id}`} style={styles.card}>

@@ -21,13 +21,20 @@ function SpeechBubble({
   const { t } = useTranslation();
   const styles = useStyles();
   const isLearner = line.speaker === t('quest.learner');
+  const hasBlank = line.text.includes(BLANK);
   return (
     <View style={isLearner ? styles.learnerLine : styles.partnerLine}>
       <Text preset="chip" color="textSecondary">
         {line.speaker}
       </Text>
-      <View style={[styles.bubble, isLearner ? styles.learnerBubble : styles.partnerBubble]}>
-        {line.text.includes(BLANK) ? (
+      <View
+        style={[
+          styles.bubble,
+          isLearner ? styles.learnerBubble : styles.partnerBubble,
+          hasBlank && styles.blankBubble,
+        ]}
+      >
+        {hasBlank ? (
           <BlankSentence sentence={line.text} answer={answer} preset="title" />
         ) : (
           <CourseText text={line.text} preset="title" />
@@ -78,6 +85,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: 8,
     borderRadius: RADIUS.button,
   },
+  // Yoga can wrap the last word out of a parent that is sized to fit a flex-wrap row exactly.
+  blankBubble: { alignSelf: 'stretch' },
   partnerBubble: { borderTopLeftRadius: 4, backgroundColor: colors.accentSurface },
   learnerBubble: { borderTopRightRadius: 4, backgroundColor: colors.surfaceMuted },
 }));

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RunProgressBar } from '@/components/attempt/AttemptFrame';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { TAB_ROLE, Touchable } from '@/components/Touchable';
 import { PAGE_MARGIN } from '@/constants/spacing';
 
 export const LESSON_STEPS = ['read', 'listen', 'solve'] as const;
@@ -25,7 +25,7 @@ export function StepBar({ currentStep, furthestIndex, onSelect }: StepBarProps):
       {LESSON_STEPS.map((step, index) => (
         <Touchable
           key={step}
-          role="tab"
+          role={TAB_ROLE}
           label={t(`lesson.step.${step}`)}
           aria-selected={step === currentStep}
           disabled={index > furthestIndex}

@@ -26,6 +26,7 @@ export function OptionSection<Key extends OptionKey>(props: OptionSectionProps<K
     <SettingsSection title={title}>
       <Card style={styles.card}>
         <SegmentedControl
+          isFullWidth
           label={title}
           values={values}
           selectedValue={useSetting(settingKey)}
