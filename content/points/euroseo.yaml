@@ -97,7 +97,7 @@ questions:
     inputHint: 저희＋立場を強調する助詞＋「は」
     choices: [저희로서는, 저희로써는, 저희는로서, 저희보다는]
     answer: 저희로서는
-    acceptedAnswers: [저희로선]
+    acceptedAnswers: [저희로선, 저희들로서는, 저희들로선]
     explanation: 「〜としては」は、로서のうしろに는をつけます。会話では로선とも縮めます。로써는は手段の形、저희보다는は「私どもよりは」です。
   - id: euroseo_q5
     sentenceKo: 엄마가 된 후에도 ____ 꿈을 포기하지 않았어요.
