@@ -70,7 +70,7 @@ questions:
     sentenceKo: 내가 밥을 ____ 그 사람 돈은 안 받아.
     pronunciation: 내가 바블 굴믈망정 그사람 도는 안바다.
     hintJa: 食事を**抜くことはあっても**、あの人のお金は受け取らない。
-    inputHint: 굶다＋「〜ことはあっても」を表す硬い語尾
+    inputHint: 굶다＋「〜ことはあっても」を表す硬い語尾（-더라도・-(으)ㄹ지라도以外）
     choices: [굶는망정, 굶을까 봐, 굶을망정, 굶을수록]
     answer: 굶을망정
     acceptedAnswers: [굶을지언정]
@@ -79,7 +79,7 @@ questions:
     sentenceKo: 정정당당하게 싸우다 ____ 반칙은 하지 않겠습니다.
     pronunciation: 정정당당하게 싸우다 질찌언정 반치근 하지 안켇씀니다.
     hintJa: 正々堂々と戦って**負けることはあっても**、反則はしません。
-    inputHint: 지다＋「〜ことはあっても」を表す硬い語尾
+    inputHint: 지다＋「〜ことはあっても」を表す硬い語尾（-더라도・-(으)ㄹ지라도以外）
     choices: [질지언정, 지을지언정, 지는지언정, 지느라고]
     answer: 질지언정
     acceptedAnswers: [질망정]
@@ -88,7 +88,7 @@ questions:
     sentenceKo: 살림은 ____ 웃음이 끊이지 않는 집이에요.
     pronunciation: 살리믄 어려울망정 우스미 끄니지 안는 지비에요.
     hintJa: 暮らしは**苦しくはあっても**、笑いの絶えない家です。
-    inputHint: 어렵다＋「〜ではあっても」を表す硬い語尾
+    inputHint: 어렵다＋「〜ではあっても」を表す硬い語尾（-더라도・-(으)ㄹ지라도以外）
     choices: [어렵을망정, 어려운망정, 어려울수록, 어려울망정]
     answer: 어려울망정
     acceptedAnswers: [어려울지언정]
@@ -97,7 +97,7 @@ questions:
     sentenceKo: 그때 제가 실수는 ____ 거짓말은 하지 않았습니다.
     pronunciation: 그때 제가 실쑤는 해쓸찌언정 거진마른 하지 아낟씀니다.
     hintJa: あのとき私は、ミスは**したにせよ**、うそはついていません。
-    inputHint: 하다の過去形＋「〜ではあっても」を表す硬い語尾
+    inputHint: 하다の過去形＋「〜ではあっても」を表す硬い語尾（-더라도・-(으)ㄹ지라도以外）
     choices: [했는지언정, 했을지언정, 했을 테니까, 한지언정]
     answer: 했을지언정
     acceptedAnswers: [했을망정, 하였을지언정, 하였을망정]
