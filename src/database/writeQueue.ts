@@ -6,6 +6,8 @@ export type Write = (database: Database) => Promise<void>;
 export interface WriteQueue {
   /** Writes enqueued in one synchronous run of code commit in the same transaction. */
   enqueueWrite(write: Write): void;
+  /** Runs `task`, which no rollback can undo, once the writes enqueued before it have committed. */
+  enqueueAfterCommit(task: () => Promise<void>): void;
   /** Resolves when every pending write has been committed or has failed once more. */
   flushWrites(): Promise<void>;
 }
@@ -20,18 +22,25 @@ export function createWriteQueue(
   onError: (error: unknown) => void,
 ): WriteQueue {
   const pendingWrites: Write[] = [];
+  const pendingTasks: (() => Promise<void>)[] = [];
   let lastCommit = Promise.resolve();
   let isCommitScheduled = false;
 
   async function commitPendingWrites(): Promise<void> {
     isCommitScheduled = false;
     const writes = [...pendingWrites];
-    if (writes.length === 0) return;
+    const tasks = [...pendingTasks];
     try {
-      await database.withTransactionAsync(async () => {
-        for (const write of writes) await write(database);
-      });
-      pendingWrites.splice(0, writes.length);
+      if (writes.length > 0) {
+        await database.withTransactionAsync(async () => {
+          for (const write of writes) await write(database);
+        });
+        pendingWrites.splice(0, writes.length);
+      }
+      for (const task of tasks) {
+        await task();
+        pendingTasks.shift();
+      }
     } catch (error) {
       onError(error);
     }
@@ -48,5 +57,10 @@ export function createWriteQueue(
     void flushWrites();
   }
 
-  return { enqueueWrite, flushWrites };
+  function enqueueAfterCommit(task: () => Promise<void>): void {
+    pendingTasks.push(task);
+    void flushWrites();
+  }
+
+  return { enqueueWrite, enqueueAfterCommit, flushWrites };
 }

@@ -56,8 +56,6 @@ export async function resetAppStores(stores: AppStores): Promise<void> {
   stores.settingsStore.setState({ settings: DEFAULT_SETTINGS, isFirstLaunch: true });
   stores.progressStore.setState({ progressByPointId: {}, resultByQuestId: {}, studyDays: [] });
   stores.highlightStore.setState({ highlights: [] });
-  stores.writeQueue.enqueueWrite(async (database) => {
-    await deleteUserData(database);
-    await stores.services.firstLaunchFlag.setCompleted(false);
-  });
+  stores.writeQueue.enqueueWrite(deleteUserData);
+  stores.writeQueue.enqueueAfterCommit(() => stores.services.firstLaunchFlag.setCompleted(false));
 }

@@ -29,7 +29,7 @@ export function createSettingsStore(
     completeFirstLaunch(level) {
       get().updateSettings({ currentLevel: level });
       set({ isFirstLaunch: false });
-      writeQueue.enqueueWrite(() => services.firstLaunchFlag.setCompleted(true));
+      writeQueue.enqueueAfterCommit(() => services.firstLaunchFlag.setCompleted(true));
     },
   }));
 }
