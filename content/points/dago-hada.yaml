@@ -91,7 +91,7 @@ questions:
     inputHint: 잃어버리다・고で終わる形
     choices: [잃어버린다고, 잃어버렸는다고, 잃어버렸다고, 잃어버렸라고]
     answer: 잃어버렸다고
-    acceptedAnswers: [잃어버리었다고, 잃어버렸었다고]
+    acceptedAnswers: [잃어버리었다고, 잃어버렸었다고, 잃어버리었었다고]
     explanation: 「なくした」は過去なので、-았/었-に다고をつけます。過去形のあとには는を入れず、라고も使いません。잃어버린다고は現在の「なくすと」です。
   - id: dago_hada_q4
     sentenceKo: 이 인형은 공항에서만 ____ 들었어요.

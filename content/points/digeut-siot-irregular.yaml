@@ -93,7 +93,7 @@ questions:
     inputHint: 걷다・「〜すれば」の形
     choices: [걷으면, 걸으면, 걸면, 걷면]
     answer: 걸으면
-    acceptedAnswers: [걸으시면]
+    acceptedAnswers: [걸으시면, 걸으면은, 걸으시면은, 걸어가면, 걸어가시면]
     explanation: 걷다（歩く）は으면の前でㄷがㄹに変わり、으は残ります。으を落とした걸면は、ㄹ語幹の걸다（かける）の活用です。「歩く」の意味では、ㄷのまま으면や면をつけることはできません。
   - id: digeut_siot_irregular_q4
     sentenceKo: 컵라면에 뜨거운 물을 ____.
@@ -102,7 +102,7 @@ questions:
     inputHint: 붓다（注ぐ）・-(으)세요の形
     choices: [붓으세요, 부세요, 부우세요, 부으세요]
     answer: 부으세요
-    acceptedAnswers: [부어 주세요, 부어주세요, 부으셔요]
+    acceptedAnswers: [부어 주세요, 부어주세요, 부으셔요, 부으시어요, 부어 주셔요, 부어 주시어요, 부어주셔요, 부어주시어요]
     explanation: 붓다はㅅ変則なので、으세요の前でㅅだけが消え、으は残ります。으まで落とした부세요は、불다の「吹いてください」です。으が우になるのはㅂ変則の場合です。
   - id: digeut_siot_irregular_q5
     sentenceKo: 요즘 자주 ____ 노래가 뭐예요?
@@ -111,7 +111,7 @@ questions:
     inputHint: 듣다・現在の連体形
     choices: [들는, 드는, 듣는, 들으는]
     answer: 듣는
-    acceptedAnswers: [들으시는, 듣고 있는, 듣고 계신, 듣고 계시는]
+    acceptedAnswers: [들으시는, 듣고 있는, 듣고 계신, 듣고 계시는, 들으시고 있는, 들으시고 계신, 들으시고 계시는]
     explanation: 는は子音で始まるので、ㄷ変則の動詞でもㄷのままです。ㄹに変えたり、으を入れたりはしません。드는は、ㄹ語幹の들다（持つ）の連体形です。
 
-allowedSpellings: [부어주세요]
+allowedSpellings: [부어주세요, 걸으면은, 걸으시면은, 부어주셔요, 부어주시어요]

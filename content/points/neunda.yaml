@@ -73,7 +73,7 @@ questions:
     inputHint: 출근하다・ハンダ体
     choices: [출근한다, 출근하다, 출근하는다, 출근했다]
     answer: 출근한다
-    acceptedAnswers: [출근을 한다]
+    acceptedAnswers: [출근을 한다, 출근하고 있다, 출근을 하고 있다]
     explanation: パッチムのない動詞の語幹には、는다ではなくㄴ다をつけます。基本形の출근하다のままでは、ふつうの文を終えられません。출근했다は「出勤した」です。
   - id: neunda_q2
     sentenceKo: 해마다 많은 관광객이 이 섬을 ____.
@@ -109,7 +109,7 @@ questions:
     inputHint: 믿다・-지を使った否定、ハンダ体
     choices: [믿지 않다, 믿지 않는다, 믿지 않은다, 믿는지 않다]
     answer: 믿지 않는다
-    acceptedAnswers: [믿지를 않는다, 믿질 않는다, 믿지는 않는다, 믿진 않는다, 안 믿는다]
+    acceptedAnswers: [믿지를 않는다, 믿질 않는다, 믿지는 않는다, 믿진 않는다, 안 믿는다, 믿지 아니한다]
     explanation: 믿다は動詞なので、-지 않다も動詞として活用し、않는다になります。않다のままで終えるのは形容詞の否定です。않은다という形はなく、는を지の前に入れることもできません。
 
 allowedSpellings: [믿지를, 믿질]

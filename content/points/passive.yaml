@@ -71,7 +71,7 @@ questions:
     inputHint: 듣다を接辞で受身に・ヘヨ体
     choices: [들어요, 들려요, 듣혀요, 들여요]
     answer: 들려요
-    acceptedAnswers: [들리어요, 들려와요]
+    acceptedAnswers: [들리어요, 들려와요, 들리고 있어요]
     explanation: 듣다の受身は들리다で、音が自然に耳に入ることを表します。들어요は「聞きます」なので소리가とは合いません。듣다に히はつかず、들여요は「入れます」という別の動詞です。
   - id: passive_q2
     sentenceKo: 도망간 범인이 공항에서 경찰에게 ____.
