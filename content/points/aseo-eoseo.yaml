@@ -82,7 +82,7 @@ questions:
     inputHint: 긴장하다・理由の「〜して」
     choices: [긴장해서, 긴장하서, 긴장하어서, 긴장하는]
     answer: 긴장해서
-    acceptedAnswers: [긴장해, 긴장하여서, 긴장하여, 긴장을 해서]
+    acceptedAnswers: [긴장해, 긴장하여서, 긴장하여, 긴장을 해서, 긴장을 해, 긴장을 하여서, 긴장을 하여]
     explanation: 하다は、ヘヨ体の해요と同じように해서になります。하に서や어서をそのままつけることはできません。긴장하는は連体形の「緊張する〜」で、理由を表しません。
   - id: aseo_eoseo_q3
     sentenceKo: 내일은 ____ 은행이 쉬어요.

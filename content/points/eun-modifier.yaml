@@ -70,10 +70,10 @@ questions:
     sentenceKo: 아까 제가 ____ 파일은 확인하셨어요?
     pronunciation: 아까 제가 보낸 파이른 화긴하셔써요?
     hintJa: さっき私が**送った**ファイルは確認なさいましたか。
-    inputHint: 보내다・連体形
+    inputHint: 보내다・連体形（1語で）
     choices: [보내는, 보낸, 보낼, 보내은]
     answer: 보낸
-    acceptedAnswers: [보내 드린, 보내드린, 보냈던]
+    acceptedAnswers: [보내 드린, 보내드린, 보냈던, 보내었던, 보내어 드린, 보내어드린, 보내 드렸던, 보내드렸던]
     explanation: 送るのはもう済んだことなので、パッチムのない語幹보내にㄴをつけます。은はパッチムのある語幹につく形です。보내는は「送っている」、보낼は「これから送る」です。
   - id: eun_modifier_q2
     sentenceKo: 지난주에 경주에서 ____ 사진이 백 장도 넘어요.
@@ -97,10 +97,10 @@ questions:
     sentenceKo: 아직 회비를 ____ 사람은 손을 들어 줘.
     pronunciation: 아직 회비를 내지아는 사라믄 소늘 드러줘.
     hintJa: まだ会費を**払っていない**人は手を挙げて。
-    inputHint: 내다（払う）・否定・過去の連体形
+    inputHint: 내다（払う）・안か-지 않다を使う否定・過去の連体形
     choices: [내지 없는, 내지 않을, 내지 않은, 냈지 않은]
     answer: 내지 않은
-    acceptedAnswers: [안 낸]
+    acceptedAnswers: [안 낸, 내지를 않은, 내질 않은, 내지 아니한, 아니 낸]
     explanation: 「まだ済ませていない」は、-지 않다を過去連体形にして내지 않은と言います。안 낸でも同じです。내다のほうは過去形にせず、없는も使いません。내지 않을は「これから払わない」です。
   - id: eun_modifier_q5
     sentenceKo: 맨 앞줄에 ____ 아이가 제 조카예요.
@@ -109,5 +109,5 @@ questions:
     inputHint: 앉다・連体形（1語で）
     choices: [앉을, 앉은, 앉았은, 앉아는]
     answer: 앉은
-    acceptedAnswers: [앉아 있는]
+    acceptedAnswers: [앉아 있는, 앉아있는]
     explanation: 「座る」動作が済んで、その状態が続いているので、日本語が「座っている」でも過去連体形の앉은を使います。語幹に直接つけ、았や아は入れません。앉을は「これから座る」です。

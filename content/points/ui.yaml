@@ -94,10 +94,10 @@ questions:
     sentenceKo: 냉장고에 있는 푸딩은 ____. 먹지 마.
     pronunciation: 냉장고에 인는 푸딩은 내거야. 먹찌마.
     hintJa: 冷蔵庫にあるプリンは**私のだよ**。食べないで。
-    inputHint: 나＋「〜のもの」＋이다・タメ口
+    inputHint: 나＋「〜のもの」＋이에요/예요のタメ口
     choices: [나의야, 내 거야, 네 거야, 내야]
     answer: 내 거야
-    acceptedAnswers: [내 것이야, 나의 것이야, 나의 거야]
+    acceptedAnswers: [내 것이야, 나의 것이야, 나의 거야, 내 거다]
     explanation: 「私のだ」は「私のものだ」と考えて、내に거を続けます。나의や내のあとに直接야はつけられません。네 거야は「君のだよ」です。먹지 마は「食べないで」という意味です。
   - id: ui_q5
     sentenceKo: ____ 추억은 평생 잊지 않겠습니다.
