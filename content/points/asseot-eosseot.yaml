@@ -79,7 +79,7 @@ questions:
     inputHint: 일하다・過去を二つ重ねたヘヨ体
     choices: [일하었었어요, 일했았어요, 일하겠어요, 일했었어요]
     answer: 일했었어요
-    acceptedAnswers: [일하였었어요, 일을 했었어요, 일하고 있었었어요]
+    acceptedAnswers: [일하였었어요, 일을 했었어요, 일하고 있었었어요, 일을 하였었어요, 일을 하고 있었었어요]
     explanation: 하다の過去形했に었を足して、했었어요にします。하었や했았という形はありません。일하겠어요は「働きます」という意志です。
   - id: asseot_eosseot_q3
     sentenceKo: 이 골목은 가로등이 생기기 전에는 많이 ____.
@@ -97,7 +97,7 @@ questions:
     inputHint: 오다・過去を二つ重ねたタメ口
     choices: [와 있어, 오고 있어, 왔었어, 왔았어]
     answer: 왔었어
-    acceptedAnswers: [와 있었었어]
+    acceptedAnswers: [와 있었었어, 와있었었어]
     explanation: 来たけれど今はもういないので、왔었어がぴったりです。와 있어は「（今ここに）来ている」、오고 있어は「向かっているところだ」で、帰ったことと合いません。二つ目は았ではなく었です。
   - id: asseot_eosseot_q5
     sentenceKo: 작년에 담배를 ____ 요즘 다시 피워요.

@@ -84,7 +84,7 @@ questions:
     inputHint: 꿀＋たとえを表す助詞
     choices: [꿀 같은, 꿀같이, 꿀가치, 꿀보다]
     answer: 꿀같이
-    acceptedAnswers: [꿀처럼, 꿀과 같이]
+    acceptedAnswers: [꿀처럼, 꿀과 같이, 꿀과도 같이]
     explanation: 달아요（甘いです）にかかるので같이を使います。発音は[가치]ですが、つづりは같이です。꿀 같은は名詞の前に置く「はちみつのような」、꿀보다は「はちみつより」です。
   - id: cheoreom_gachi_q3
     sentenceKo: 면접이라고 긴장하지 말고 ____ 말하면 돼요.
@@ -93,7 +93,7 @@ questions:
     inputHint: 평소＋「〜のように」を表す助詞
     choices: [평소 같은, 평소부터, 평소처럼, 평소의같이]
     answer: 평소처럼
-    acceptedAnswers: [평소같이, 평소와 같이, 평소대로, 평소 때처럼]
+    acceptedAnswers: [평소같이, 평소와 같이, 평소대로, 평소 때처럼, 평소 때같이, 평소 때와 같이]
     explanation: 時を表す名詞にも처럼がそのままつきます。같이を使う場合も의は入れません。평소 같은のあとには名詞が必要で、평소부터は「ふだんから」です。
   - id: cheoreom_gachi_q4
     sentenceKo: 십 년 만에 첫사랑을 만났어요? 정말 ____ 이야기네요.
@@ -111,5 +111,5 @@ questions:
     inputHint: 보다＋것を使って「〜したように」
     choices: [본처럼, 본 것처럼, 봤처럼, 볼 것처럼]
     answer: 본 것처럼
-    acceptedAnswers: [본 것같이, 본 거처럼, 본 거같이]
+    acceptedAnswers: [본 것같이, 본 거처럼, 본 거같이, 본 것과 같이]
     explanation: 처럼は名詞につくので、動詞は連体形にして것をはさみます。본や봤に直接はつきません。「見た」は過去連体形の본で、볼 것처럼は「これから見るかのように」です。

@@ -90,7 +90,7 @@ questions:
     inputHint: 만들다・過去・驚きを表す形で
     choices: [만들었다니, 만들었라니, 만들라니, 만들었다면]
     answer: 만들었다니
-    acceptedAnswers: [만들다니]
+    acceptedAnswers: [만들다니, 만드셨다니, 만드시었다니]
     explanation: 過去の만들었には다니をつけ、라니は使いません。만들라니は「作れだなんて」と命令に驚く形、만들었다면は「作ったのなら」という仮定です。
   - id: dani_q4
     sentenceKo: 이렇게 닮았는데 두 사람이 형제가 ____ 놀랍네요.
