@@ -98,7 +98,7 @@ questions:
     inputHint: 찾다・尊敬の시を入れる・回想して前置きにする形
     choices: [찾으시던, 찾시던데, 찾으시던데, 찾으시던대]
     answer: 찾으시던데
-    acceptedAnswers: [찾고 계시던데, 찾고 있으시던데]
+    acceptedAnswers: [찾고 계시던데]
     explanation: 見かけた様子を助言の前置きにするので、尊敬の찾으시に던데をつけます。パッチムのあとの으は省けません。찾으시던は名詞の前に置く連体形です。同じ音に聞こえても、데を대とは書きません。
   - id: deonde_q5
     sentenceKo: 방금 가 보니까 공연은 이미 ____.

@@ -80,7 +80,7 @@ questions:
     inputHint: 場所につく助詞
     choices: [으로, 에, 까지, 에서]
     answer: 에서
-    acceptedAnswers: [에서부터, 서, 서부터]
+    acceptedAnswers: [에서부터, 서부터]
     explanation: 出発する場所の「から」は에서です。으로にすると「市役所前へ向けて出発します」と向きが逆になります。에は「に」、까지は「まで」で、どちらも出発点は表せません。
   - id: eseo_q3
     sentenceKo: 기사님, 저 ____ 내려요.

@@ -93,7 +93,7 @@ questions:
     inputHint: 눕다・状態をそのまま保つことを表す形
     choices: [누운 채, 눕은 채, 누운 체, 눕는 채]
     answer: 누운 채
-    acceptedAnswers: [누운 채로, 누워 있는 채, 누워 있는 채로]
+    acceptedAnswers: [누운 채로, 누워 있는 채, 누워 있는 채로, 누워있는 채, 누워있는 채로]
     explanation: 눕다はㅂ変則なので、過去連体形は누운です。눕은や現在連体形の눕는にはしません。「まま」はㅐの채で、ㅔの체は「ふり」です。
   - id: eun_chaero_q4
     sentenceKo: 트럭이 이삿짐을 ____ 길가에 서 있어요.
