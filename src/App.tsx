@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -12,7 +11,6 @@ import { ToastHost } from '@/components/ToastHost';
 import { FONT_SOURCES } from '@/constants/fonts';
 import { useStartup } from '@/hooks/useStartup';
 import { StoresContext } from '@/hooks/useStores';
-import { i18n } from '@/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ErrorScreen } from '@/screens/error/ErrorScreen';
 import type { Services } from '@/services/types';
@@ -48,15 +46,13 @@ export function App({ services }: { services: Services }): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
-          {startup.status === 'ready' ? (
-            <LoadedApp stores={startup.stores} />
-          ) : (
-            <ThemeProvider setting="system" display={services.display}>
-              <ErrorScreen cause={startup.cause} onRetry={startup.retry} />
-            </ThemeProvider>
-          )}
-        </I18nextProvider>
+        {startup.status === 'ready' ? (
+          <LoadedApp stores={startup.stores} />
+        ) : (
+          <ThemeProvider setting="system" display={services.display}>
+            <ErrorScreen cause={startup.cause} onRetry={startup.retry} />
+          </ThemeProvider>
+        )}
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -5,6 +5,7 @@ import '@react-native-community/slider';
 import '@react-navigation/bottom-tabs';
 import '@react-navigation/native';
 import '@react-navigation/native-stack';
+import '@shopify/flash-list';
 import 'date-fns/addDays';
 import 'date-fns/lightFormat';
 import 'date-fns/parseISO';

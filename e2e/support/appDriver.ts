@@ -7,6 +7,7 @@ import type { DevState } from '../../dev/devState';
 import type { Sample } from '../../dev/sampleProgress';
 import { findQuestionByTestId, listDistractors } from '../../test/support/courseQuestions';
 
+const LIST_UPDATE_MS = 80;
 const LEVEL_NAMES = { beginner: '初級', intermediate: '中級', advanced: '上級' };
 
 /** Operates the dev entry as a learner would. */
@@ -68,16 +69,15 @@ export class AppDriver {
     await this.getTab('ホーム').waitFor();
   }
 
-  /** Scrolls Home until the virtualized list has mounted `row`, and centers it. */
+  /** Scrolls Home down until the virtualized list has mounted `row`, and centers it. */
   async scrollToRow(row: Locator): Promise<void> {
+    const list = this.page.getByTestId('tab-list').first();
     while ((await row.count()) === 0) {
-      await this.page
-        .getByTestId('tab-list')
-        .first()
-        .evaluate((list) => list.scrollBy(0, 400));
-      await this.page.waitForTimeout(50);
+      await list.evaluate((element) => element.scrollBy(0, element.clientHeight / 2));
+      await this.page.waitForTimeout(LIST_UPDATE_MS);
     }
     await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await this.page.waitForTimeout(LIST_UPDATE_MS);
   }
 
   /** Switches Home to the point's level if necessary and scrolls to its row. */

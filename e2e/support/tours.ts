@@ -2,9 +2,9 @@ import type { Locator } from '@playwright/test';
 
 import { loadLesson } from '@/content/course';
 
-import { SAMPLES } from '../../dev/sampleProgress';
 import type { AppDriver } from './appDriver';
 import { getCharacter, scrollToCharacter, traceCharacters } from './touch';
+import { SAMPLES } from '../../dev/sampleProgress';
 
 /** Called once for each screen or state that a tour reaches. */
 export type VisitState = (stateName: string) => Promise<void>;

@@ -9,14 +9,10 @@ export function runExpoExport(
 ): void {
   const cliPath = require.resolve('expo/bin/cli');
   const outputOption = ['--output-dir', path.resolve(outputDirectory)];
-  execFileSync(
-    process.execPath,
-    [cliPath, 'export', ...outputOption, ...options],
-    {
-      cwd: projectDirectory,
+  execFileSync(process.execPath, [cliPath, 'export', ...outputOption, ...options], {
+    cwd: projectDirectory,
     // The standard output lists all 1,800 clips.
-      stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { t } from '@/i18n';
 
 import { Mascot } from './art/Art';
 import { EmphasizedText } from './EmphasizedText';
@@ -14,7 +15,6 @@ export function Logo({
   mascotSize: number;
   caption: string;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.logo}>
       <Mascot pose="greeting" size={mascotSize} />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/spacing';
 import type { PointSummary } from '@/content/types';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { ListRow, type ListRowProps } from './ListRow';
 import { Text } from './Text';
@@ -16,7 +16,6 @@ interface PointRowProps extends Pick<ListRowProps, 'detail' | 'trailing' | 'acti
 }
 
 export function PointRow({ point, statusLabel, ...props }: PointRowProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { order, title, meaningJa } = point;
   const label = t('common.pointLabel', { order, title, meaningJa });

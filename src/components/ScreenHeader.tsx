@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { t } from '@/i18n';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -19,7 +19,6 @@ export function ScreenHeader({
   action,
   exitStyle = 'close',
 }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.header}>

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, PAGE_MARGIN } from '@/constants/spacing';
 import { useTabInsets } from '@/hooks/useTabInsets';
@@ -30,11 +31,15 @@ export function TabPage({ title, children }: { title: string; children: ReactNod
   );
 }
 
+function getItemKey({ id }: { id: string | number }): string {
+  return String(id);
+}
+
 interface TabListPageProps<Item> {
   header: ReactNode;
   items: readonly Item[];
-  /** The number of rows that fit below `header` on a large phone. */
-  initialRowCount: number;
+  /** Rows are recycled among items of the same type. */
+  getItemType?: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
 }
 
@@ -42,25 +47,29 @@ interface TabListPageProps<Item> {
 export function TabListPage<Item extends { id: string | number }>(
   props: TabListPageProps<Item>,
 ): ReactElement {
-  const { header, items, initialRowCount, renderRow } = props;
+  const { header, items, getItemType, renderRow } = props;
   const { contentPadding } = useTabInsets();
-  const listRef = useRef<FlatList<Item>>(null);
+  const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => (
+      <CardSlice index={index} rowCount={items.length}>
+        {renderRow(item)}
+      </CardSlice>
+    ),
+    [items.length, renderRow],
+  );
   return (
     <Screen>
-      <FlatList
+      <FlashList
         ref={listRef}
         testID="tab-list"
         data={items}
-        keyExtractor={(item) => String(item.id)}
-        renderItem={({ item, index }) => (
-          <CardSlice index={index} rowCount={items.length}>
-            {renderRow(item)}
-          </CardSlice>
-        )}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
-        initialNumToRender={initialRowCount}
-        maxToRenderPerBatch={3}
         contentContainerStyle={[styles.list, { paddingBottom: contentPadding }]}
       />
     </Screen>

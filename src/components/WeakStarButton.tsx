@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PointSummary } from '@/content/types';
 import { useProgress, useStores } from '@/hooks/useStores';
+import { t } from '@/i18n';
 
 import { IconButton } from './IconButton';
 
 export function WeakStarButton({ point }: { point: PointSummary }): ReactElement {
-  const { t } = useTranslation();
   const { progressStore } = useStores();
   const isWeak = useProgress((state) => state.progressByPointId[point.id]?.weak ?? false);
   return (

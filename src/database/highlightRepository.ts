@@ -1,14 +1,19 @@
 import type { Highlight } from '@/domain/types';
 
+import { selectRows } from './selectRows';
 import type { Database } from './types';
 import { upsertRow } from './upsertRow';
 
 export function loadHighlights(database: Database): Promise<Highlight[]> {
-  return database.getAllAsync<Highlight>(
-    `SELECT id, point_id AS pointId, field, start_offset AS start, end_offset AS "end",
-       highlighted_text AS highlightedText, created_at AS createdAt
-     FROM highlight`,
-  );
+  return selectRows<Highlight>(database, 'highlight', {
+    id: 'id',
+    pointId: 'point_id',
+    field: 'field',
+    start: 'start_offset',
+    end: 'end_offset',
+    highlightedText: 'highlighted_text',
+    createdAt: 'created_at',
+  });
 }
 
 export function saveHighlight(database: Database, highlight: Highlight): Promise<void> {

@@ -14,19 +14,21 @@ export function toCalendarMonth(date: LocalDate): CalendarMonth {
 }
 
 export function addCalendarMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
-  return toCalendarMonth(toLocalDate(addMonths(parseLocalDate(`${month}-01`), monthCount)));
+  return toCalendarMonth(
+    toLocalDate(addMonths(parseLocalDate(getDateInMonth(month, 1)), monthCount)),
+  );
 }
 
-/** Returns the Sunday-first weeks of `month`, with null for the days outside it. */
-export function listMonthWeeks(month: CalendarMonth): (LocalDate | null)[][] {
-  const firstDay = parseLocalDate(`${month}-01`);
-  const dayCount = getDaysInMonth(firstDay);
-  const weekCount = Math.ceil((firstDay.getDay() + dayCount) / 7);
+export function getDateInMonth(month: CalendarMonth, dayOfMonth: number): LocalDate {
+  return `${month}-${String(dayOfMonth).padStart(2, '0')}`;
+}
 
-  return Array.from({ length: weekCount }, (_, weekIndex) =>
-    WEEKDAY_INDEXES.map((weekdayIndex) => {
-      const day = weekIndex * 7 + weekdayIndex - firstDay.getDay() + 1;
-      return day >= 1 && day <= dayCount ? `${month}-${String(day).padStart(2, '0')}` : null;
-    }),
-  );
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(-2));
+}
+
+/** `firstWeekday` is 0 for a month that starts on a Sunday. */
+export function getMonthShape(month: CalendarMonth): { firstWeekday: number; dayCount: number } {
+  const firstDay = parseLocalDate(getDateInMonth(month, 1));
+  return { firstWeekday: firstDay.getDay(), dayCount: getDaysInMonth(firstDay) };
 }

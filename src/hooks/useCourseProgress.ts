@@ -6,7 +6,6 @@ import type { PointSummary } from '@/content/types';
 import { findNextPoint } from '@/domain/courseProgress';
 import { listMissingPoints } from '@/domain/quest';
 import { listDueReviews, type ScheduledReview } from '@/domain/reviewSchedule';
-import { countCurrentStreak } from '@/domain/streak';
 
 import { useProgress, useSetting } from './useStores';
 
@@ -29,8 +28,4 @@ export function useMissingPoints(questId: number): PointSummary[] {
   return useProgress(
     useShallow((state) => listMissingPoints(POINTS, state.progressByPointId, questId)),
   );
-}
-
-export function useStreak(): number {
-  return useProgress(({ studyDays, today }) => countCurrentStreak(studyDays, today));
 }

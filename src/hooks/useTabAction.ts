@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { t } from '@/i18n';
 import type { TabParamList } from '@/navigation/types';
 
 import { useRootNavigation } from './useRootNavigation';
@@ -9,7 +8,6 @@ export function useTabAction(tabName: Extract<keyof TabParamList, 'Home' | 'Revi
   label: string;
   onPress: () => void;
 } {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   return {
     label: t(`result.toTab.${tabName}`),

@@ -2,16 +2,16 @@ import type { CalendarMonth } from '@/domain/calendarMonth';
 import { parseLocalDate } from '@/domain/localDate';
 import type { LocalDate } from '@/domain/types';
 
-import { i18n } from './index';
+import { t } from './index';
 
 export function getWeekdayName(weekdayIndex: number): string {
-  return i18n.t('date.weekdayInitials').charAt(weekdayIndex);
+  return t('date.weekdayInitials').charAt(weekdayIndex);
 }
 
 /** Formats as 1月12日（火）. */
 export function formatDate(date: LocalDate): string {
   const instant = parseLocalDate(date);
-  return i18n.t('date.day', {
+  return t('date.day', {
     month: instant.getMonth() + 1,
     day: instant.getDate(),
     weekday: getWeekdayName(instant.getDay()),
@@ -26,5 +26,5 @@ export function formatDuration(seconds: number): string {
 /** Formats as 2027年1月. */
 export function formatMonth(calendarMonth: CalendarMonth): string {
   const [year, month] = calendarMonth.split('-').map(Number);
-  return i18n.t('date.month', { year, month });
+  return t('date.month', { year, month });
 }

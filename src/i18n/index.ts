@@ -18,3 +18,6 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
   initAsync: false,
 });
+
+/** Bound once: the language never changes, and `useTranslation` is costly in list rows. */
+export const t = i18n.getFixedT('ja');

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -12,6 +12,7 @@ import { useTimedValue } from '@/hooks/useTimedValue';
 
 import { TabButton } from './TabButton';
 import type { TabParamList } from './types';
+import { useTabPreloading } from './useTabPreloading';
 
 const BAR_PADDING = 6;
 
@@ -24,12 +25,17 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const tabWidth = (windowWidth - 2 * (PAGE_MARGIN + BAR_PADDING)) / state.routes.length;
   const offset = useTimedValue(state.index * tabWidth, DURATION_MS.short);
   const indicatorStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  useTabPreloading(navigation);
 
-  function selectTab(key: string, name: string): void {
-    // `useScrollToTop` listens for this event.
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
-  }
+  const selectTab = useCallback(
+    (name: string) => {
+      const target = navigation.getState().routes.find((route) => route.name === name)?.key;
+      // `useScrollToTop` listens for this event.
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   return (
     <View role="tablist" style={[styles.bar, { bottom: barOffset }]}>
@@ -40,7 +46,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
           name={name as keyof TabParamList}
           isSelected={index === state.index}
           badgeCount={name === 'Review' ? dueCount : 0}
-          onPress={() => selectTab(key, name)}
+          onSelect={selectTab}
         />
       ))}
     </View>

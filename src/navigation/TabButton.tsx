@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -7,6 +6,7 @@ import { Text } from '@/components/Text';
 import { TAB_ROLE, Touchable } from '@/components/Touchable';
 import { RADIUS } from '@/constants/spacing';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import type { TabParamList } from './types';
 
@@ -22,11 +22,11 @@ interface TabButtonProps {
   name: keyof TabParamList;
   isSelected: boolean;
   badgeCount: number;
-  onPress: () => void;
+  onSelect: (name: keyof TabParamList) => void;
 }
 
-export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): ReactElement {
-  const { t } = useTranslation();
+export const TabButton = memo(function TabButton(props: TabButtonProps): ReactElement {
+  const { name, isSelected, badgeCount, onSelect } = props;
   const styles = useStyles();
   const title = t(`tab.${name}`);
   const color = isSelected ? 'onPrimary' : 'textSecondary';
@@ -35,7 +35,7 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
       role={TAB_ROLE}
       aria-selected={isSelected}
       label={badgeCount > 0 ? t('tab.withBadge', { name: title, n: badgeCount }) : title}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={styles.tab}
     >
       <Icon
@@ -55,7 +55,7 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   tab: { flex: 1, alignItems: 'center', gap: 1 },

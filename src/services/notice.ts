@@ -1,12 +1,12 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { i18n } from '@/i18n';
+import { t } from '@/i18n';
 
 import type { Notice } from './types';
 
 export function showNotice(notice: Notice): void {
-  const message = i18n.t(`notice.${notice}`);
+  const message = t(`notice.${notice}`);
   Toast.show({ type: notice === 'intervalsSaved' ? 'success' : 'error', text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { parseTime } from '@/domain/settings';
-import { i18n } from '@/i18n';
+import { t } from '@/i18n';
 
 import type { Reminder } from './types';
 
@@ -14,7 +14,7 @@ async function schedule(timeHHmm: string): Promise<{ id: string } | 'denied'> {
   // Android 13 shows the permission prompt only after a channel exists.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: i18n.t('reminder.channelName'),
+      name: t('reminder.channelName'),
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   }
@@ -24,7 +24,7 @@ async function schedule(timeHHmm: string): Promise<{ id: string } | 'denied'> {
   }
   const id = await Notifications.scheduleNotificationAsync({
     identifier: NOTIFICATION_ID,
-    content: { title: i18n.t('reminder.title'), body: i18n.t('reminder.body'), sound: true },
+    content: { title: t('reminder.title'), body: t('reminder.body'), sound: true },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DAILY,
       channelId: CHANNEL_ID,

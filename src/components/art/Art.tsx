@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -9,10 +9,12 @@ import { getMascotSvg, type MascotPose } from './mascotSvg';
 import { getPlantSvg } from './plantSvg';
 import { getTrophySilhouetteSvg, TROPHY_SVG } from './trophySvg';
 
+/** Reserves its space at once and draws in a later render, so that art never delays text. */
 const Drawing = memo(function Drawing({ svg, size }: { svg: string; size: number }): ReactElement {
+  const deferredSvg = useDeferredValue(svg, '');
   return (
-    <View aria-hidden>
-      <SvgXml xml={svg} width={size} height={size} />
+    <View aria-hidden style={{ width: size, height: size }}>
+      {deferredSvg !== '' && <SvgXml xml={deferredSvg} width={size} height={size} />}
     </View>
   );
 });

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+
+import { t } from '@/i18n';
 
 import { Dialog } from '../Dialog';
 
@@ -16,7 +17,6 @@ export function LeaveGuard({
   isEnabled = true,
   onFinishEarly,
 }: LeaveGuardProps): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isEnabled, ({ data }) => {

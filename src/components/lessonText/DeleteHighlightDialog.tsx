@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { TextRange } from '@/domain/types';
 import { useStores } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { Dialog } from '../Dialog';
 import { Text } from '../Text';
@@ -18,7 +18,6 @@ export function DeleteHighlightDialog({
   range,
   onClose,
 }: DeleteHighlightDialogProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { highlightStore } = useStores();
   const { target, lessonText } = useField();

@@ -1,9 +1,10 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand';
 
 import type { Lesson } from '@/content/types';
 import type { LessonField } from '@/domain/types';
+import { t } from '@/i18n';
 
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
@@ -11,7 +12,7 @@ import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { Block } from './Block';
 import { createCharacterLocator } from './characterLocator';
-import { FieldContext, type Field } from './fieldContext';
+import { FieldContext, type Field, type TraceState } from './fieldContext';
 import { Highlighter } from './Highlighter';
 
 /** `readOnly` also withholds the screen-reader actions that `off` keeps. */
@@ -29,13 +30,13 @@ interface FieldCardProps {
 
 export const FieldCard = memo(function FieldCard(props: FieldCardProps): ReactElement {
   const { lesson, field, blockCount, highlighterMode } = props;
-  const { t } = useTranslation();
   const isReadOnly = highlighterMode === 'readOnly';
   const fieldContext = useMemo<Field>(
     () => ({
       target: { pointId: lesson.pointId, field },
       lessonText: lesson[field],
       locator: createCharacterLocator(),
+      traceStore: createStore<TraceState>(() => ({ tracedRange: null })),
       isReadOnly,
     }),
     [lesson, field, isReadOnly],

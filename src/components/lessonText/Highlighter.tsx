@@ -4,13 +4,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { containsOffset, listDrawnRanges, mergeRanges } from '@/domain/highlightRange';
+import { containsOffset, listDrawnRanges } from '@/domain/highlightRange';
 import type { TextRange } from '@/domain/types';
 import { useStores } from '@/hooks/useStores';
 import { filterHighlights } from '@/stores/highlightStore';
 
 import { DeleteHighlightDialog } from './DeleteHighlightDialog';
-import { DrawnRangesContext, useField } from './fieldContext';
+import { StoredRangesContext, useField } from './fieldContext';
 import { createHighlighterGesture } from './highlighterGesture';
 
 /** How far outside a highlighted character a tap still selects it, in dp. */
@@ -24,8 +24,7 @@ interface HighlighterProps {
 /** Draws the field's highlights over `children` and, when enabled, edits them by touch. */
 export function Highlighter({ isEnabled, children }: HighlighterProps): ReactElement {
   const { highlightStore } = useStores();
-  const { target, lessonText, locator } = useField();
-  const [tracedRange, setTracedRange] = useState<TextRange | null>(null);
+  const { target, lessonText, locator, traceStore } = useField();
   const [selectedRange, setSelectedRange] = useState<TextRange | null>(null);
   const highlights = useStore(
     highlightStore,
@@ -41,21 +40,20 @@ export function Highlighter({ isEnabled, children }: HighlighterProps): ReactEle
       createHighlighterGesture({
         testId: target.field,
         isEnabled,
-        findOffset: (point) => locator.findCharacter(point)?.offset,
-        onTrace: setTracedRange,
+        createFinder: locator.createFinder,
+        onTrace: (tracedRange) => traceStore.setState({ tracedRange }),
         onCommit: (range) => highlightStore.getState().addHighlight(target, range),
         onTap(point) {
-          const hit = locator.findCharacter(point);
+          const hit = locator.createFinder()(point);
           if (!hit || hit.distance > TAP_MARGIN) return;
           setSelectedRange(storedRanges.find((range) => containsOffset(range, hit.offset)) ?? null);
         },
       }),
-    [highlightStore, isEnabled, locator, storedRanges, target],
+    [highlightStore, isEnabled, locator, storedRanges, target, traceStore],
   );
 
-  const drawnRanges = tracedRange ? mergeRanges([...storedRanges, tracedRange]) : storedRanges;
   return (
-    <DrawnRangesContext value={drawnRanges}>
+    <StoredRangesContext value={storedRanges}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View ref={(element) => locator.registerContainer(element)} collapsable={false}>
           {children}
@@ -64,6 +62,6 @@ export function Highlighter({ isEnabled, children }: HighlighterProps): ReactEle
       {selectedRange && (
         <DeleteHighlightDialog range={selectedRange} onClose={() => setSelectedRange(null)} />
       )}
-    </DrawnRangesContext>
+    </StoredRangesContext>
   );
 }

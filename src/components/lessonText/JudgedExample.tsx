@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/spacing';
 import type { TextRange } from '@/domain/types';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { Icon } from '../Icon';
 import { useField } from './fieldContext';
@@ -20,7 +20,6 @@ interface JudgedExampleProps {
 
 /** One half of a ×/○ pair: the mark, the Korean sentence, and its gloss on a line below. */
 export function JudgedExample({ range, kind }: JudgedExampleProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { text } = useField().lessonText;
   const sentenceEndIndex = text.slice(range.start, range.end).search(TRAILING_GLOSS);

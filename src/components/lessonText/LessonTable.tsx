@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CARD_PADDING, PAGE_MARGIN, RADIUS } from '@/constants/spacing';
@@ -7,6 +6,7 @@ import { TEXT_PRESETS, type TextPresetName } from '@/constants/typography';
 import { computeColumnWidths } from '@/domain/tableLayout';
 import type { TextRange } from '@/domain/types';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { useField } from './fieldContext';
 import { TextRun } from './TextRun';
@@ -23,7 +23,6 @@ function getCellPreset(rowIndex: number, columnIndex: number): TextPresetName {
 
 /** When the columns cannot fit side by side, the cells of each row are stacked and indented. */
 export function LessonTable({ rows }: { rows: TextRange[][] }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { windowWidth, fontScale } = useTheme();
   const { text } = useField().lessonText;

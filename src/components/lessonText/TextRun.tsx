@@ -1,5 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, type ReactElement } from 'react';
 import {
   StyleSheet,
   View,
@@ -7,16 +6,18 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { shallow } from 'zustand/shallow';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { ColorName } from '@/constants/colors';
 import type { TextPresetName } from '@/constants/typography';
-import { clipRanges } from '@/domain/highlightRange';
+import { clipRanges, mergeRanges } from '@/domain/highlightRange';
 import { splitIntoSegments, type BreakStyle } from '@/domain/lineBreaking';
 import type { TextRange } from '@/domain/types';
 import { useStores } from '@/hooks/useStores';
+import { t } from '@/i18n';
 
-import { useDrawnRanges, useField } from './fieldContext';
+import { useField, useStoredRanges } from './fieldContext';
 import { LINE_GAP, Segment } from './Segment';
 
 interface TextRunProps {
@@ -30,22 +31,24 @@ interface TextRunProps {
   style?: StyleProp<ViewStyle>;
 }
 
-type RunContentProps = TextRunProps & { strokes: TextRange[] };
+const ADD_ACTION = { name: 'highlight', label: t('highlighter.addAction') };
+const CLEAR_ACTION = { name: 'clearHighlight', label: t('highlighter.clearAction') };
+const HIGHLIGHTED_HINT = t('highlighter.highlighted');
+
+/** Returns the stored highlights and the one being traced, merged and clipped to `range`. */
+function useStrokes(range: TextRange): TextRange[] {
+  const storedRanges = useStoredRanges();
+  const tracedPart = useStore(
+    useField().traceStore,
+    useShallow(({ tracedRange }) =>
+      tracedRange ? clipRanges([tracedRange], range)[0] : undefined,
+    ),
+  );
+  return mergeRanges(clipRanges(tracedPart ? [...storedRanges, tracedPart] : storedRanges, range));
+}
 
 /** A paragraph, list item or table cell. Screen readers get it as one element. */
-export function TextRun(props: TextRunProps): ReactElement {
-  return <RunContent {...props} strokes={clipRanges(useDrawnRanges(), props.range)} />;
-}
-
-/** Compares `strokes` by value, so that a drag re-renders only the runs whose strokes changed. */
-function areRunPropsEqual(previous: RunContentProps, next: RunContentProps): boolean {
-  return (
-    shallow({ ...previous, strokes: null }, { ...next, strokes: null }) &&
-    JSON.stringify(previous.strokes) === JSON.stringify(next.strokes)
-  );
-}
-
-const RunContent = memo(function RunContent({
+export function TextRun({
   range,
   preset,
   color = 'text',
@@ -53,11 +56,10 @@ const RunContent = memo(function RunContent({
   isHeading = false,
   formatLabel,
   style,
-  strokes,
-}: RunContentProps): ReactElement {
-  const { t } = useTranslation();
+}: TextRunProps): ReactElement {
   const { highlightStore } = useStores();
   const { target, lessonText, locator, isReadOnly } = useField();
+  const strokes = useStrokes(range);
   const { start, end } = range;
   const segments = useMemo(
     () => splitIntoSegments(lessonText.text, { start, end }, breakStyle),
@@ -65,14 +67,12 @@ const RunContent = memo(function RunContent({
   );
   const text = lessonText.text.slice(start, end);
   const isHighlighted = strokes.length > 0;
-  const addAction = { name: 'highlight', label: t('highlighter.addAction') };
-  const clearAction = { name: 'clearHighlight', label: t('highlighter.clearAction') };
-  const actions = isHighlighted ? [addAction, clearAction] : [addAction];
+  const actions = isHighlighted ? [ADD_ACTION, CLEAR_ACTION] : [ADD_ACTION];
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const { addHighlight, clearHighlight } = highlightStore.getState();
-    if (nativeEvent.actionName === addAction.name) addHighlight(target, { start, end });
-    if (nativeEvent.actionName === clearAction.name) clearHighlight(target, { start, end });
+    if (nativeEvent.actionName === ADD_ACTION.name) addHighlight(target, { start, end });
+    if (nativeEvent.actionName === CLEAR_ACTION.name) clearHighlight(target, { start, end });
   }
 
   return (
@@ -82,7 +82,7 @@ const RunContent = memo(function RunContent({
       accessible
       role={isHeading ? 'heading' : undefined}
       aria-label={formatLabel?.(text) ?? text}
-      accessibilityHint={isHighlighted ? t('highlighter.highlighted') : undefined}
+      accessibilityHint={isHighlighted ? HIGHLIGHTED_HINT : undefined}
       accessibilityActions={isReadOnly ? undefined : actions}
       onAccessibilityAction={handleAccessibilityAction}
       style={[styles.run, style]}
@@ -100,7 +100,7 @@ const RunContent = memo(function RunContent({
       ))}
     </View>
   );
-}, areRunPropsEqual);
+}
 
 const styles = StyleSheet.create({
   run: {

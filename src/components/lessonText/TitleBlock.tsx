@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoint } from '@/content/course';
 import type { Lesson } from '@/content/types';
+import { t } from '@/i18n';
 
 import { Chip } from '../Chip';
 import { CourseText } from '../CourseText';
@@ -13,7 +13,6 @@ import { Text } from '../Text';
 const MAX_FULL_SIZE_TITLE_LENGTH = 11;
 
 export const TitleBlock = memo(function TitleBlock({ lesson }: { lesson: Lesson }): ReactElement {
-  const { t } = useTranslation();
   const { order, testGrades, title, meaningJa } = getPoint(lesson.pointId);
   return (
     <View style={styles.block}>

@@ -5,6 +5,9 @@ interface Measurable {
   getBoundingClientRect(): Rectangle;
 }
 
+/** Returns the character nearest to `point`, which is relative to the container. */
+export type CharacterFinder = (point: Point) => { offset: number; distance: number } | undefined;
+
 /**
  * Finds characters by position. React Native has no hit test for text, so each character is a
  * view. The registration methods are ref callbacks: a null `element` unregisters.
@@ -13,17 +16,37 @@ export interface CharacterLocator {
   registerContainer(element: Measurable | null): void;
   registerRun(range: TextRange, element: Measurable | null): void;
   registerCharacter(offset: number, element: Measurable | null): void;
-  /** `point` is relative to the container. Measures on demand, so scrolling invalidates nothing. */
-  findCharacter(point: Point): { offset: number; distance: number } | undefined;
+  /** Returns a finder that measures each element once. It is valid until the text reflows or scrolls. */
+  createFinder(): CharacterFinder;
 }
 
 export function createCharacterLocator(): CharacterLocator {
   let container: Measurable | null = null;
   const runsByStart = new Map<number, { range: TextRange; element: Measurable }>();
-  const charactersByOffset = new Map<number, { offset: number; element: Measurable }>();
+  const charactersByOffset: ({ offset: number; element: Measurable } | undefined)[] = [];
 
-  function measureElement({ element }: { element: Measurable }): Rectangle {
-    return element.getBoundingClientRect();
+  function createFinder(): CharacterFinder {
+    const origin = container?.getBoundingClientRect() ?? { left: 0, top: 0 };
+    const rectangles = new Map<Measurable, Rectangle>();
+
+    function measureElement({ element }: { element: Measurable }): Rectangle {
+      const rectangle = rectangles.get(element) ?? element.getBoundingClientRect();
+      rectangles.set(element, rectangle);
+      return rectangle;
+    }
+
+    return ({ x, y }) => {
+      const windowPoint = { x: origin.left + x, y: origin.top + y };
+      const run = findNearest(runsByStart.values(), windowPoint, measureElement)?.item;
+      if (!run) return undefined;
+      const characters = charactersByOffset.slice(run.range.start, run.range.end);
+      const hit = findNearest(
+        characters.filter((entry) => entry !== undefined),
+        windowPoint,
+        measureElement,
+      );
+      return hit && { offset: hit.item.offset, distance: hit.distance };
+    };
   }
 
   return {
@@ -37,22 +60,9 @@ export function createCharacterLocator(): CharacterLocator {
     },
 
     registerCharacter(offset, element) {
-      if (element) charactersByOffset.set(offset, { offset, element });
-      else charactersByOffset.delete(offset);
+      charactersByOffset[offset] = element ? { offset, element } : undefined;
     },
 
-    findCharacter({ x, y }) {
-      if (!container) return undefined;
-      const { left, top } = container.getBoundingClientRect();
-      const windowPoint = { x: left + x, y: top + y };
-      const run = findNearest(runsByStart.values(), windowPoint, measureElement)?.item;
-      if (!run) return undefined;
-
-      const { start, end } = run.range;
-      const offsets = Array.from({ length: end - start }, (_, index) => start + index);
-      const characters = offsets.flatMap((offset) => charactersByOffset.get(offset) ?? []);
-      const hit = findNearest(characters, windowPoint, measureElement);
-      return hit && { offset: hit.item.offset, distance: hit.distance };
-    },
+    createFinder,
   };
 }

@@ -1,3 +1,5 @@
+import type { StoreApi } from 'zustand';
+
 import type { LessonText } from '@/content/types';
 import type { TextRange } from '@/domain/types';
 import { createRequiredContext } from '@/hooks/createRequiredContext';
@@ -5,16 +7,22 @@ import type { HighlightTarget } from '@/stores/highlightStore';
 
 import type { CharacterLocator } from './characterLocator';
 
+export interface TraceState {
+  tracedRange: TextRange | null;
+}
+
 /** What every run of text in one field (解説 or 使い方) shares. Constant while the field is mounted. */
 export interface Field {
   target: HighlightTarget;
   lessonText: LessonText;
   locator: CharacterLocator;
+  /** The range under the finger. A store, so that a drag re-renders only the runs it changes. */
+  traceStore: StoreApi<TraceState>;
   isReadOnly: boolean;
 }
 
 export const [FieldContext, useField] = createRequiredContext<Field>('FieldContext');
 
-/** The stored highlights merged with the one being traced. Changes on every step of a drag. */
-export const [DrawnRangesContext, useDrawnRanges] =
-  createRequiredContext<TextRange[]>('DrawnRangesContext');
+/** Where the field's stored highlights are drawn. */
+export const [StoredRangesContext, useStoredRanges] =
+  createRequiredContext<TextRange[]>('StoredRangesContext');

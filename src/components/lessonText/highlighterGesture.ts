@@ -3,6 +3,8 @@ import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-ges
 import type { Point } from '@/domain/hitTest';
 import type { TextRange } from '@/domain/types';
 
+import type { CharacterFinder } from './characterLocator';
+
 const HORIZONTAL_ACTIVATION_DISTANCE = 6;
 const SCROLL_DISTANCE = 10;
 const LONG_PRESS_MS = 300;
@@ -11,7 +13,7 @@ const LONG_PRESS_MS = 300;
 interface HighlighterGestureOptions {
   testId: string;
   isEnabled: boolean;
-  findOffset: (point: Point) => number | undefined;
+  createFinder: () => CharacterFinder;
   /** Receives the range under the finger, and null when the drag ends or is cancelled. */
   onTrace: (range: TextRange | null) => void;
   onCommit: (range: TextRange) => void;
@@ -28,16 +30,18 @@ interface Tracer {
  * The callbacks are methods because the worklets Babel plugin rewrites a function passed directly
  * to a gesture, even with `runOnJS`, and gives it a private copy of every variable it closes over.
  */
-function createTracer({ findOffset, onTrace, onCommit }: HighlighterGestureOptions): Tracer {
+function createTracer({ createFinder, onTrace, onCommit }: HighlighterGestureOptions): Tracer {
+  let findCharacter: CharacterFinder | undefined;
   let anchorOffset: number | undefined;
   let tracedRange: TextRange | null = null;
   return {
     setAnchor(point) {
-      anchorOffset = findOffset(point);
+      findCharacter = createFinder();
+      anchorOffset = findCharacter(point)?.offset;
     },
 
     extendTrace(point) {
-      const offset = findOffset(point);
+      const offset = findCharacter?.(point)?.offset;
       if (anchorOffset === undefined || offset === undefined) return;
       const start = Math.min(anchorOffset, offset);
       const end = Math.max(anchorOffset, offset) + 1;

@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 
 import { findInputProblem, MAX_ANSWER_LENGTH } from '@/domain/grading';
 import { useAttempt, useAttemptStore } from '@/hooks/useAttempt';
 import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -19,7 +19,6 @@ interface AnswerFieldProps {
 
 /** The field is uncontrolled and has no `maxLength`: either breaks Hangul composition on iOS. */
 export function AnswerField({ questionId, anchorRef }: AnswerFieldProps): ReactElement {
-  const { t } = useTranslation();
   const { colors, scheme, textStyles, textColors } = useTheme();
   const { fontFamily, fontSize } = textStyles.example;
   const answerStyles = useAnswerStyles();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BLANK } from '@/content/types';
 import { joinWords } from '@/domain/lineBreaking';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { Emphasis, Text } from '../Text';
 
@@ -34,7 +34,6 @@ function FilledSentence({
 
 /** The blank has a fixed width, so that it does not disclose the answer's length. */
 export function BlankSentence({ sentence, answer, preset }: BlankSentenceProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   if (answer !== null)
     return <FilledSentence sentence={sentence} answer={answer} preset={preset} />;

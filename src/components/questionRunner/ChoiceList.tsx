@@ -1,10 +1,10 @@
 import { memo, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { normalizeAnswer } from '@/domain/grading';
 import { getCurrentQuestion, isResolved } from '@/domain/questionRun';
 import { useAttempt } from '@/hooks/useAttempt';
+import { t } from '@/i18n';
 
 import { CourseText } from '../CourseText';
 import { Text } from '../Text';
@@ -22,7 +22,6 @@ interface ChoiceProps {
 
 const Choice = memo(function Choice(props: ChoiceProps): ReactElement {
   const { choice, number, grade, isDisabled, ref } = props;
-  const { t } = useTranslation();
   const answerStyles = useAnswerStyles();
   const gradeAnswer = useAttempt((state) => state.gradeAnswer);
   const gradeColor = grade === 'correct' ? 'success' : 'textSecondary';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useClip } from '@/hooks/useClip';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { t } from '@/i18n';
 import type { RunnerQuestion } from '@/stores/attemptPlan';
 
 import { CourseText } from '../CourseText';
@@ -12,7 +12,6 @@ import { LinkButton } from '../LinkButton';
 
 /** A question's explanation, and the link to its point's Read text. */
 export function Explanation({ question }: { question: RunnerQuestion }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
     <View>
@@ -27,7 +26,6 @@ export function Explanation({ question }: { question: RunnerQuestion }): ReactEl
 }
 
 export function QuestionAudioButton({ clipId }: { clipId: string }): ReactElement {
-  const { t } = useTranslation();
   const { isPlaying, play } = useClip(clipId);
   return (
     <IconButton

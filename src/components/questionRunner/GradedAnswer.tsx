@@ -1,10 +1,10 @@
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { normalizeAnswer } from '@/domain/grading';
 import type { AnswerRecord } from '@/domain/types';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { Emphasis, Text } from '../Text';
 import { useAnswerStyles } from './answerStyles';
@@ -18,7 +18,6 @@ interface GradedAnswerProps {
 
 /** The typed answer as read-only text, with the syllable that the hint names marked. */
 export function GradedAnswer({ record, anchorRef }: GradedAnswerProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const answerStyles = useAnswerStyles();
   const hint = useAnswerHint();

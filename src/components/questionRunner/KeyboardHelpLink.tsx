@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+
+import { t } from '@/i18n';
 
 import { Chip } from '../Chip';
 import { CourseText } from '../CourseText';
@@ -8,7 +9,6 @@ import { Dialog } from '../Dialog';
 import { LinkButton } from '../LinkButton';
 
 export function KeyboardHelpLink(): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const steps = t(Platform.OS === 'ios' ? 'solve.keyboardIos' : 'solve.keyboardAndroid', {
     returnObjects: true,

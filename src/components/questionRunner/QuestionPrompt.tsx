@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/spacing';
 import { BLANK, type DialogueLine } from '@/content/types';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 import { isQuestQuestion, type RunnerQuestion } from '@/stores/attemptPlan';
 
 import { CourseText } from '../CourseText';
@@ -18,7 +18,6 @@ function SpeechBubble({
   line: DialogueLine;
   answer: string | null;
 }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isLearner = line.speaker === t('quest.learner');
   const hasBlank = line.text.includes(BLANK);

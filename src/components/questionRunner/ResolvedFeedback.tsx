@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getCurrentQuestion, isLastQuestion } from '@/domain/questionRun';
 import { useAttempt } from '@/hooks/useAttempt';
+import { t } from '@/i18n';
 import { isQuestQuestion } from '@/stores/attemptPlan';
 
 import { Button } from '../Button';
@@ -11,7 +11,6 @@ import { FeedbackSheet } from './FeedbackSheet';
 
 /** Shown once the answer is correct or revealed. */
 export function ResolvedFeedback(): ReactElement {
-  const { t } = useTranslation();
   const run = useAttempt((state) => state.run);
   const continueRun = useAttempt((state) => state.continueRun);
   const question = getCurrentQuestion(run);

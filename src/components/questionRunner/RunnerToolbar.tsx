@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { getCurrentQuestion } from '@/domain/questionRun';
 import { PRACTICE_MODES } from '@/domain/settings';
 import { useAttempt } from '@/hooks/useAttempt';
+import { t } from '@/i18n';
 import { isQuestQuestion } from '@/stores/attemptPlan';
 
 import { Chip } from '../Chip';
@@ -14,7 +14,6 @@ import { Text } from '../Text';
 
 /** The question's position, with the mode switch or, in a quest, the scene. */
 export const RunnerToolbar = memo(function RunnerToolbar(): ReactElement {
-  const { t } = useTranslation();
   const question = useAttempt((state) => getCurrentQuestion(state.run));
   const index = useAttempt((state) => state.run.index);
   const total = useAttempt((state) => state.run.questions.length);

@@ -1,16 +1,15 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AnswerHint } from '@/domain/answerHint';
 import { useAttemptStore } from '@/hooks/useAttempt';
+import { t } from '@/i18n';
 
 import { Button } from '../Button';
 import { FeedbackSheet } from './FeedbackSheet';
 import { KeyboardHelpLink } from './KeyboardHelpLink';
 import { useAnswerHint } from './useAnswerHint';
 
-function describeHint(hint: AnswerHint | null, t: TFunction): string {
+function describeHint(hint: AnswerHint | null): string {
   if (hint === null) return t('feedback.genericHint');
   if (hint.kind !== 'syllable') return t(`feedback.${hint.kind}Hint`);
   const { position, part } = hint;
@@ -21,7 +20,6 @@ function describeHint(hint: AnswerHint | null, t: TFunction): string {
 
 /** Offers another try. Nothing here discloses the answer. */
 export function WrongFeedback(): ReactElement {
-  const { t } = useTranslation();
   const { retryQuestion, revealAnswer } = useAttemptStore().getState();
   const hint = useAnswerHint();
   const isNearMiss = hint !== null && hint.kind !== 'noHangul';
@@ -30,7 +28,7 @@ export function WrongFeedback(): ReactElement {
       pose="thinking"
       title={t(isNearMiss ? 'feedback.nearMiss' : 'feedback.wrong')}
       titleColor="error"
-      message={describeHint(hint, t)}
+      message={describeHint(hint)}
       actions={
         <>
           <Button label={t('feedback.retry')} leadingIcon="pencil" onPress={retryQuestion} />

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, CARD_PADDING } from '@/constants/spacing';
 import type { AnswerRecord } from '@/domain/types';
 import { useAttempt } from '@/hooks/useAttempt';
+import { t } from '@/i18n';
 import { isQuestQuestion, type RunnerQuestion } from '@/stores/attemptPlan';
 
 import { RowsCard } from '../Card';
@@ -23,7 +23,6 @@ interface MissedQuestionProps {
 }
 
 function MissedQuestion({ question, record, number }: MissedQuestionProps): ReactElement {
-  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const status = t(record.correctFinal ? 'result.missedRetried' : 'result.missedWrong', {
     n: number,
@@ -59,7 +58,6 @@ function MissedQuestion({ question, record, number }: MissedQuestionProps): Reac
 
 /** The questions whose first answer was wrong. Each expands to its explanation. */
 export function MissedQuestions(): ReactElement | null {
-  const { t } = useTranslation();
   const { questions, answers } = useAttempt((state) => state.run);
   const missed = questions.flatMap((question, index) => {
     const record = answers[index];

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PointSummary } from '@/content/types';
 import { countCorrect } from '@/domain/questionRun';
 import { useAttempt } from '@/hooks/useAttempt';
+import { t } from '@/i18n';
 
 import type { ButtonProps } from '../Button';
 import { ResultPage } from './ResultPage';
@@ -22,7 +22,6 @@ interface PointResultProps {
 
 /** The result of one point's five questions. */
 export function PointResult({ point, children, ...pageProps }: PointResultProps): ReactElement {
-  const { t } = useTranslation();
   const score = useAttempt((state) => countCorrect(state.run.answers));
   const caption = t('result.pointCaption', { order: point.order, title: point.title });
   return (

@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { countCorrect } from '@/domain/questionRun';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useStreak } from '@/hooks/useCourseProgress';
+import { useStreak } from '@/hooks/useStudyDays';
+import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
 
 import { Mascot } from '../art/Art';
@@ -30,7 +30,6 @@ interface ResultPageProps {
 /** The finished attempt's score and time, then `children`, then its missed questions. */
 export function ResultPage(props: ResultPageProps): ReactElement {
   const { art, title, caption, lastStat, actions, children } = props;
-  const { t } = useTranslation();
   const answers = useAttempt((state) => state.run.answers);
   const seconds = useAttempt((state) => state.seconds);
   const streak = useStreak();

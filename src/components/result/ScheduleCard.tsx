@@ -1,11 +1,10 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countDaysBetween } from '@/domain/localDate';
 import type { LocalDate } from '@/domain/types';
 import { useProgress, useSetting } from '@/hooks/useStores';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 
 import { Card } from '../Card';
@@ -14,7 +13,7 @@ import { Icon } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 
-function describeNextReview(dueDate: LocalDate | null, today: LocalDate, t: TFunction): string {
+function describeNextReview(dueDate: LocalDate | null, today: LocalDate): string {
   if (dueDate === null) return t('result.mastered');
   const dayCount = countDaysBetween(today, dueDate);
   if (dayCount <= 0) return t('result.reviewDue');
@@ -25,7 +24,6 @@ function describeNextReview(dueDate: LocalDate | null, today: LocalDate, t: TFun
 
 /** The next review date, above the three reviews that lead to the gold star. */
 export function ScheduleCard({ pointId }: { pointId: string }): ReactElement | null {
-  const { t } = useTranslation();
   const intervals = useSetting('intervals');
   const today = useProgress((state) => state.today);
   const progress = useProgress((state) => state.progressByPointId[pointId]);
@@ -42,7 +40,7 @@ export function ScheduleCard({ pointId }: { pointId: string }): ReactElement | n
       <View style={styles.header}>
         <Icon name={mastered ? 'ribbon' : 'repeat'} />
         <Text preset="defaultBold" style={styles.title}>
-          {describeNextReview(nextReviewAt, today, t)}
+          {describeNextReview(nextReviewAt, today)}
         </Text>
       </View>
       <View style={styles.stages}>

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PointSummary } from '@/content/types';
 import { useProgress } from '@/hooks/useStores';
+import { t } from '@/i18n';
 
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { WeakStarButton } from '../WeakStarButton';
 
 export function WeakOfferCard({ point }: { point: PointSummary }): ReactElement {
-  const { t } = useTranslation();
   const isWeak = useProgress((state) => state.progressByPointId[point.id]?.weak ?? false);
   return (
     <Card style={styles.card}>

@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -10,6 +9,7 @@ import { Logo } from '@/components/Logo';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
+import { t } from '@/i18n';
 
 const TOPICS = [
   { key: 'lessons', icon: 'book' },
@@ -19,7 +19,6 @@ const TOPICS = [
 ] as const;
 
 export function AboutScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ScreenHeader title={t('about.title')} exitStyle="back" />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MascotMessage } from '@/components/MascotMessage';
 import { Screen, ScreenBody } from '@/components/Screen';
+import { t } from '@/i18n';
 
 interface ErrorScreenProps {
   cause: 'unreadable' | 'newer' | 'render';
@@ -10,7 +10,6 @@ interface ErrorScreenProps {
 }
 
 export function ErrorScreen({ cause, onRetry }: ErrorScreenProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ScreenBody>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SectionTitle } from '@/components/Headline';
@@ -8,11 +7,11 @@ import { Screen, ScreenBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { LEVELS } from '@/domain/types';
 import { useStores } from '@/hooks/useStores';
+import { t } from '@/i18n';
 
 import { LevelOption } from './LevelOption';
 
 export function FirstLaunchScreen(): ReactElement {
-  const { t } = useTranslation();
   const { completeFirstLaunch } = useStores().settingsStore.getState();
   return (
     <Screen>

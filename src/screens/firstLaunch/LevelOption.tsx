@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Plant } from '@/components/art/Art';
@@ -14,6 +13,7 @@ import { POINTS } from '@/content/course';
 import type { GrowthStage } from '@/domain/growthStage';
 import type { Level } from '@/domain/types';
 import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 const LEVEL_PLANTS: Record<Level, GrowthStage> = {
   beginner: 'seed',
@@ -28,7 +28,6 @@ export function LevelOption({
   level: Level;
   onPress: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const name = t(`level.${level}.name`);
   const grades = t(`level.${level}.grades`);

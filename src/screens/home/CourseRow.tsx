@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GoldStar } from '@/components/GoldStar';
 import { Icon } from '@/components/Icon';
@@ -9,6 +8,7 @@ import type { PointSummary } from '@/content/types';
 import { isStudied } from '@/domain/reviewSchedule';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress } from '@/hooks/useStores';
+import { t } from '@/i18n';
 
 const STATUS_ICONS = {
   unstudied: null,
@@ -17,7 +17,6 @@ const STATUS_ICONS = {
 };
 
 export const CourseRow = memo(function CourseRow({ point }: { point: PointSummary }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const status = useProgress(({ progressByPointId }) => {
     const progress = progressByPointId[point.id];

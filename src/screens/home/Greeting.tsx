@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Mascot } from '@/components/art/Art';
@@ -7,29 +6,25 @@ import { Chip } from '@/components/Chip';
 import { EmphasizedText } from '@/components/EmphasizedText';
 import { Text } from '@/components/Text';
 import { getStudyDay, toDisplayMinutes } from '@/domain/studyTime';
-import { useStreak } from '@/hooks/useCourseProgress';
 import { useProgress } from '@/hooks/useStores';
+import { useStreak, useStudyDays } from '@/hooks/useStudyDays';
 import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 /** The width that the greeting's longer line and the page margins need at the default font size. */
 const GREETING_WIDTH = 256;
 
 export function Greeting(): ReactElement {
-  const { t } = useTranslation();
   const { windowWidth } = useTheme();
   const streak = useStreak();
-  const minutes = useProgress(({ studyDays, today }) =>
-    toDisplayMinutes(getStudyDay(studyDays, today).seconds),
-  );
-  const hasStudiedPoint = useProgress(
-    ({ studyDays, today }) => getStudyDay(studyDays, today).pointsStudied > 0,
-  );
+  const today = useProgress((state) => state.today);
+  const { seconds, pointsStudied } = getStudyDay(useStudyDays(), today);
   return (
     <View style={styles.greeting}>
       <View style={styles.texts}>
         <Text preset="example">{t('home.greeting')}</Text>
         <EmphasizedText role="heading" preset="example">
-          {t(hasStudiedPoint ? 'home.praise' : 'home.invitation')}
+          {t(pointsStudied > 0 ? 'home.praise' : 'home.invitation')}
         </EmphasizedText>
         <View style={styles.chips}>
           <Chip
@@ -37,7 +32,11 @@ export function Greeting(): ReactElement {
             icon="flame"
             label={streak > 0 ? t('home.streak', { n: streak }) : t('home.noStreak')}
           />
-          <Chip tone="surface" icon="time" label={t('home.todayMinutes', { n: minutes })} />
+          <Chip
+            tone="surface"
+            icon="time"
+            label={t('home.todayMinutes', { n: toDisplayMinutes(seconds) })}
+          />
         </View>
       </View>
       <Mascot pose="greeting" size={Math.min(112, windowWidth - GREETING_WIDTH)} />

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TabListPage } from '@/components/TabPage';
@@ -9,6 +8,7 @@ import type { PointSummary, Quest } from '@/content/types';
 import { LEVELS, type Level } from '@/domain/types';
 import { useSetting } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { CourseRow } from './CourseRow';
 import { Greeting } from './Greeting';
@@ -25,19 +25,22 @@ function listCourseItems(level: Level): CourseItem[] {
   ]);
 }
 
+function getItemType(item: CourseItem): string {
+  return 'afterOrder' in item ? 'quest' : 'point';
+}
+
 function renderCourseItem(item: CourseItem): ReactElement {
   return 'afterOrder' in item ? <QuestRow questId={item.id} /> : <CourseRow point={item} />;
 }
 
 function HomeContent({ initialLevel }: { initialLevel: Level }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [shownLevel, setShownLevel] = useState(initialLevel);
   const items = useMemo(() => listCourseItems(shownLevel), [shownLevel]);
   return (
     <TabListPage
       items={items}
-      initialRowCount={7}
+      getItemType={getItemType}
       renderRow={renderCourseItem}
       header={
         <>

@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -16,6 +15,7 @@ import { summarizeLevel } from '@/domain/courseProgress';
 import type { Level } from '@/domain/types';
 import { useProgress } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { GrowingPlant } from './GrowingPlant';
 
@@ -26,7 +26,6 @@ interface LevelCardProps {
 }
 
 export function LevelCard({ level, isSelected, onPress }: LevelCardProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const summary = useProgress(
     useShallow((state) => summarizeLevel(POINTS, state.progressByPointId, level)),

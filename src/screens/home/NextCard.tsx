@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CourseText } from '@/components/CourseText';
@@ -14,6 +13,7 @@ import { useNextPoint } from '@/hooks/useCourseProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress, useSetting } from '@/hooks/useStores';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 /** A longer title gets a smaller preset, to stay within two lines beside the button. */
 const MAX_FULL_SIZE_TITLE_LENGTH = 14;
@@ -33,7 +33,6 @@ function GradientCard({ children }: { children: ReactNode }): ReactElement {
 }
 
 function CourseFinishedCard(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isMastered = useProgress((state) =>
     POINTS.every((point) => state.progressByPointId[point.id]?.mastered),
@@ -54,7 +53,6 @@ function CourseFinishedCard(): ReactElement {
 }
 
 export function NextCard(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const currentLevel = useSetting('currentLevel');

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Trophy } from '@/components/art/Art';
 import { Icon } from '@/components/Icon';
@@ -10,9 +9,9 @@ import { useMissingPoints } from '@/hooks/useCourseProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress } from '@/hooks/useStores';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 export const QuestRow = memo(function QuestRow({ questId }: { questId: number }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const navigation = useRootNavigation();

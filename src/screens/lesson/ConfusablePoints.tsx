@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowsCard } from '@/components/Card';
 import { SectionTitle } from '@/components/Headline';
@@ -7,9 +6,9 @@ import { Icon } from '@/components/Icon';
 import { PointRow } from '@/components/PointRow';
 import { getPoint } from '@/content/course';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { t } from '@/i18n';
 
 export function ConfusablePoints({ pointIds }: { pointIds: string[] }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   if (pointIds.length === 0) return null;
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCardStyles } from '@/components/Card';
@@ -10,6 +9,7 @@ import { RADIUS } from '@/constants/spacing';
 import type { Example } from '@/content/types';
 import { useClip } from '@/hooks/useClip';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 const FINAL_PUNCTUATION = /[.?!]$/;
 
@@ -20,7 +20,6 @@ interface ExampleCardProps {
 }
 
 export function ExampleCard({ example, number, rate }: ExampleCardProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { isPlaying, play } = useClip(example.audioFile);
   const pronunciation = `[${example.pronunciation.replace(FINAL_PUNCTUATION, '')}]`;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS } from '@/constants/spacing';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 interface HighlighterToggleProps {
   isOn: boolean;
@@ -13,7 +13,6 @@ interface HighlighterToggleProps {
 }
 
 export function HighlighterToggle({ isOn, onToggle }: HighlighterToggleProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const color = isOn ? 'text' : 'primaryText';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { PointResult } from '@/components/result/PointResult';
@@ -11,11 +10,11 @@ import { useMissingPoints, useNextPoint } from '@/hooks/useCourseProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress } from '@/hooks/useStores';
 import { useTabAction } from '@/hooks/useTabAction';
+import { t } from '@/i18n';
 
 import { QuestPrompt } from './QuestPrompt';
 
 export function LessonResult({ point }: { point: PointSummary }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const homeAction = useTabAction('Home');
   const nextPoint = useNextPoint();

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AttemptProvider } from '@/components/attempt/AttemptProvider';
 import { PointResult } from '@/components/result/PointResult';
 import { getPoint } from '@/content/course';
 import type { PointSummary } from '@/content/types';
 import { useTabAction } from '@/hooks/useTabAction';
+import { t } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { LessonResult } from './LessonResult';
 import { LessonSteps } from './LessonSteps';
 
 function WeakPracticeResult({ point }: { point: PointSummary }): ReactElement {
-  const { t } = useTranslation();
   return (
     <PointResult point={point} title={t('result.title.weak')} actions={[useTabAction('Weak')]} />
   );

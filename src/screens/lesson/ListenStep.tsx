@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Mascot } from '@/components/art/Art';
@@ -11,6 +10,7 @@ import { Text } from '@/components/Text';
 import { CARD_GAP } from '@/constants/spacing';
 import type { Lesson } from '@/content/types';
 import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { ExampleCard } from './ExampleCard';
 
@@ -24,7 +24,6 @@ export function ListenStep({
   lesson: Lesson;
   onNext: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const [speed, setSpeed] = useState<(typeof SPEEDS)[number]>('normal');
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Trophy } from '@/components/art/Art';
@@ -11,10 +10,10 @@ import { getQuestOrderRange } from '@/domain/quest';
 import { useMissingPoints } from '@/hooks/useCourseProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 /** Announces a completed block's quest, or the earlier points that still lock it. */
 export function QuestPrompt({ questId }: { questId: number }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const missingPoints = useMissingPoints(questId);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -8,12 +7,12 @@ import { ScreenFooter } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { CARD_GAP } from '@/constants/spacing';
 import type { Lesson } from '@/content/types';
+import { t } from '@/i18n';
 
 import { ConfusablePoints } from './ConfusablePoints';
 import { HighlighterToggle } from './HighlighterToggle';
 
 export function ReadStep({ lesson, onNext }: { lesson: Lesson; onNext: () => void }): ReactElement {
-  const { t } = useTranslation();
   const [isHighlighterOn, setIsHighlighterOn] = useState(false);
   return (
     <>

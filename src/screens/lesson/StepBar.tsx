@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RunProgressBar } from '@/components/attempt/AttemptFrame';
@@ -7,6 +6,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { TAB_ROLE, Touchable } from '@/components/Touchable';
 import { PAGE_MARGIN } from '@/constants/spacing';
+import { t } from '@/i18n';
 
 export const LESSON_STEPS = ['read', 'listen', 'solve'] as const;
 export type LessonStep = (typeof LESSON_STEPS)[number];
@@ -19,7 +19,6 @@ interface StepBarProps {
 }
 
 export function StepBar({ currentStep, furthestIndex, onSelect }: StepBarProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View role="tablist" style={styles.bar}>
       {LESSON_STEPS.map((step, index) => (

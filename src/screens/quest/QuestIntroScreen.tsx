@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Trophy } from '@/components/art/Art';
@@ -17,6 +16,7 @@ import { loadQuest } from '@/content/course';
 import { getQuestOrderRange, QUEST_BLOCK_SIZE, QUEST_CLEAR_SCORE } from '@/domain/quest';
 import { useMissingPoints } from '@/hooks/useCourseProgress';
 import { useProgress } from '@/hooks/useStores';
+import { t } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/types';
 
 const CLEAR_PERCENTAGE = (100 * QUEST_CLEAR_SCORE) / QUEST_BLOCK_SIZE;
@@ -25,7 +25,6 @@ export function QuestIntroScreen({
   route,
   navigation,
 }: RootScreenProps<'QuestIntro'>): ReactElement {
-  const { t } = useTranslation();
   const { questId } = route.params;
   const bestScore = useProgress((state) => state.resultByQuestId[questId]?.bestScore);
   const missingPoints = useMissingPoints(questId);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Mascot, Trophy } from '@/components/art/Art';
 import { Celebration } from '@/components/art/Celebration';
@@ -15,9 +14,9 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress } from '@/hooks/useStores';
 import { useTabAction } from '@/hooks/useTabAction';
+import { t } from '@/i18n';
 
 export function QuestResult({ questId }: { questId: number }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const score = useAttempt((state) => countCorrect(state.run.answers));
   const isFirstClear = useAttempt((state) => state.outcome?.isFirstCompletion ?? false);

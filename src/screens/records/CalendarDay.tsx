@@ -1,35 +1,33 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS } from '@/constants/spacing';
-import type { LocalDate } from '@/domain/types';
 import { createStylesHook } from '@/hooks/useTheme';
-import { formatDate } from '@/i18n/format';
+import { t } from '@/i18n';
+
+/** Just under one seventh, so that rounding never wraps the seventh day. */
+export const DAY_WIDTH_PERCENT = 14.28;
 
 interface CalendarDayProps {
-  /** Null for a cell outside the month. */
-  date: LocalDate | null;
+  dayOfMonth: number;
   isStudied: boolean;
   isToday: boolean;
   isSelected: boolean;
-  onSelect: (date: LocalDate) => void;
+  onSelect: (dayOfMonth: number) => void;
 }
 
+/** Independent of the month, so that changing the month re-renders few days. */
 export const CalendarDay = memo(function CalendarDay(props: CalendarDayProps): ReactElement {
-  const { date, isStudied, isToday, isSelected, onSelect } = props;
-  const { t } = useTranslation();
+  const { dayOfMonth, isStudied, isToday, isSelected, onSelect } = props;
   const styles = useStyles();
-  if (date === null) return <View style={styles.cell} />;
-
   const unselectedColor = isStudied ? 'success' : 'textSecondary';
   return (
     <Touchable
-      label={isStudied ? t('records.studiedDay', { date: formatDate(date) }) : formatDate(date)}
+      label={t(isStudied ? 'records.studiedDay' : 'records.day', { n: dayOfMonth })}
       aria-selected={isSelected}
-      onPress={() => onSelect(date)}
+      onPress={() => onSelect(dayOfMonth)}
       style={styles.cell}
     >
       <View
@@ -44,7 +42,7 @@ export const CalendarDay = memo(function CalendarDay(props: CalendarDayProps): R
           preset={isStudied || isSelected ? 'gridLabelBold' : 'gridLabel'}
           color={isSelected ? 'onPrimary' : unselectedColor}
         >
-          {Number(date.slice(-2))}
+          {dayOfMonth}
         </Text>
       </View>
     </Touchable>
@@ -52,7 +50,7 @@ export const CalendarDay = memo(function CalendarDay(props: CalendarDayProps): R
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  cell: { flex: 1, alignItems: 'center' },
+  cell: { width: `${DAY_WIDTH_PERCENT}%`, alignItems: 'center' },
   disc: {
     width: 36,
     height: 36,

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -7,10 +6,10 @@ import { RADIUS } from '@/constants/spacing';
 import { toDisplayMinutes } from '@/domain/studyTime';
 import type { StudyDay } from '@/domain/types';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 
 export function DaySummary({ day }: { day: StudyDay }): ReactElement {
-  const { t } = useTranslation();
   const { date, seconds, pointsStudied } = day;
   return (
     <View accessible aria-live="polite" style={useStyles().summary}>

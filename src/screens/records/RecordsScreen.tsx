@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MascotCard } from '@/components/MascotCard';
 import { StatsCard } from '@/components/StatsCard';
@@ -7,15 +6,16 @@ import { TabPage } from '@/components/TabPage';
 import { countBestStreak } from '@/domain/streak';
 import { sumSeconds, toDisplayMinutes } from '@/domain/studyTime';
 import type { StudyDay } from '@/domain/types';
-import { useNextPoint, useStreak } from '@/hooks/useCourseProgress';
+import { useNextPoint } from '@/hooks/useCourseProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress } from '@/hooks/useStores';
+import { useStreak, useStudyDays } from '@/hooks/useStudyDays';
+import { t } from '@/i18n';
 
 import { StudyCalendar } from './StudyCalendar';
 import { TrophyShelf } from './TrophyShelf';
 
 function HabitStats({ studyDays }: { studyDays: readonly StudyDay[] }): ReactElement {
-  const { t } = useTranslation();
   const minutes = toDisplayMinutes(sumSeconds(studyDays));
   const totalTime =
     minutes < 60
@@ -33,9 +33,8 @@ function HabitStats({ studyDays }: { studyDays: readonly StudyDay[] }): ReactEle
 }
 
 export function RecordsScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const studyDays = useProgress((state) => state.studyDays);
+  const studyDays = useStudyDays();
   const today = useProgress((state) => state.today);
   const nextPoint = useNextPoint();
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -8,20 +7,24 @@ import { Text } from '@/components/Text';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/constants/spacing';
 import {
   addCalendarMonths,
-  listMonthWeeks,
+  getDateInMonth,
+  getDayOfMonth,
+  getMonthShape,
   toCalendarMonth,
   WEEKDAY_INDEXES,
 } from '@/domain/calendarMonth';
 import { getStudyDay } from '@/domain/studyTime';
 import type { LocalDate, StudyDay } from '@/domain/types';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 import { formatMonth, getWeekdayName } from '@/i18n/format';
 
-import { CalendarDay } from './CalendarDay';
+import { CalendarDay, DAY_WIDTH_PERCENT } from './CalendarDay';
 import { DaySummary } from './DaySummary';
 
 const CARD_SIDE_PADDING = 4;
-const MIN_CARD_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * CARD_SIDE_PADDING;
+const MIN_CARD_WIDTH =
+  Math.ceil((MIN_TOUCH_SIZE * 100) / DAY_WIDTH_PERCENT) + 2 * CARD_SIDE_PADDING;
 
 interface StudyCalendarProps {
   studyDays: readonly StudyDay[];
@@ -29,15 +32,18 @@ interface StudyCalendarProps {
 }
 
 export function StudyCalendar({ studyDays, today }: StudyCalendarProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const [selectedDate, setSelectedDate] = useState(today);
-  const month = toCalendarMonth(selectedDate);
+  const currentMonth = toCalendarMonth(today);
+  const [month, setMonth] = useState(currentMonth);
+  const [selectedDay, setSelectedDay] = useState(getDayOfMonth(today));
+  const { firstWeekday, dayCount } = getMonthShape(month);
+  const dates = Array.from({ length: dayCount }, (_, index) => getDateInMonth(month, index + 1));
   const monthDays = studyDays.filter((day) => day.seconds > 0 && day.date.startsWith(month));
 
   function changeMonth(monthCount: number): void {
     const nextMonth = addCalendarMonths(month, monthCount);
-    setSelectedDate(nextMonth === toCalendarMonth(today) ? today : `${nextMonth}-01`);
+    setMonth(nextMonth);
+    setSelectedDay(nextMonth === currentMonth ? getDayOfMonth(today) : 1);
   }
 
   return (
@@ -48,13 +54,20 @@ export function StudyCalendar({ studyDays, today }: StudyCalendarProps): ReactEl
           icon="chevron-back"
           onPress={() => changeMonth(-1)}
         />
-        <Text role="heading" preset="title" isCentered style={styles.cell}>
+        <Text
+          role="heading"
+          aria-live="polite"
+          testID={`calendar-${month}`}
+          preset="title"
+          isCentered
+          style={styles.cell}
+        >
           {formatMonth(month)}
         </Text>
         <IconButton
           label={t('records.nextMonth')}
           icon="chevron-forward"
-          disabled={month >= toCalendarMonth(today)}
+          disabled={month >= currentMonth}
           onPress={() => changeMonth(1)}
         />
       </View>
@@ -65,21 +78,20 @@ export function StudyCalendar({ studyDays, today }: StudyCalendarProps): ReactEl
           </Text>
         ))}
       </View>
-      {listMonthWeeks(month).map((week, weekIndex) => (
-        <View key={weekIndex} style={styles.row}>
-          {week.map((date, weekdayIndex) => (
-            <CalendarDay
-              key={weekdayIndex}
-              date={date}
-              isStudied={monthDays.some((day) => day.date === date)}
-              isToday={date === today}
-              isSelected={date === selectedDate}
-              onSelect={setSelectedDate}
-            />
-          ))}
-        </View>
-      ))}
-      <DaySummary day={getStudyDay(monthDays, selectedDate)} />
+      <View style={styles.grid}>
+        <View style={{ width: `${firstWeekday * DAY_WIDTH_PERCENT}%` }} />
+        {dates.map((date, index) => (
+          <CalendarDay
+            key={index}
+            dayOfMonth={index + 1}
+            isStudied={monthDays.some((day) => day.date === date)}
+            isToday={date === today}
+            isSelected={index + 1 === selectedDay}
+            onSelect={setSelectedDay}
+          />
+        ))}
+      </View>
+      <DaySummary day={getStudyDay(monthDays, getDateInMonth(month, selectedDay))} />
     </Card>
   );
 }
@@ -94,4 +106,5 @@ const useStyles = createStylesHook(({ windowWidth }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
 }));

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Trophy } from '@/components/art/Art';
@@ -8,9 +7,9 @@ import { Text } from '@/components/Text';
 import { QUESTS } from '@/content/course';
 import { countTrophies } from '@/domain/quest';
 import { useProgress } from '@/hooks/useStores';
+import { t } from '@/i18n';
 
 export const TrophyShelf = memo(function TrophyShelf(): ReactElement {
-  const { t } = useTranslation();
   const resultByQuestId = useProgress((state) => state.resultByQuestId);
   const trophyCount = countTrophies(resultByQuestId);
   return (

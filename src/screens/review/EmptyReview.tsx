@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
 import { MascotMessage } from '@/components/MascotMessage';
@@ -9,10 +8,10 @@ import { listScheduledReviews } from '@/domain/reviewSchedule';
 import { useNextPoint } from '@/hooks/useCourseProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress } from '@/hooks/useStores';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 
 export function EmptyReview(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const nextPoint = useNextPoint();
   const nextDueDate = useProgress(

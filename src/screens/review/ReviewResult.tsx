@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Celebration } from '@/components/art/Celebration';
 import { GoldStar } from '@/components/GoldStar';
@@ -9,9 +8,9 @@ import { useDueReviews } from '@/hooks/useCourseProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress } from '@/hooks/useStores';
 import { useTabAction } from '@/hooks/useTabAction';
+import { t } from '@/i18n';
 
 export function ReviewResult({ point }: { point: PointSummary }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const homeAction = useTabAction('Home');
   const reviewListAction = useTabAction('Review');

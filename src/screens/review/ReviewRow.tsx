@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
 import { PointRow } from '@/components/PointRow';
@@ -9,9 +8,9 @@ import { countDaysBetween } from '@/domain/localDate';
 import { REVIEW_COUNT, type ScheduledReview } from '@/domain/reviewSchedule';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress } from '@/hooks/useStores';
+import { t } from '@/i18n';
 
 export function ReviewRow({ review }: { review: ScheduledReview<PointSummary> }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const overdueDays = useProgress((state) => countDaysBetween(review.dueDate, state.today));
   const dueLabel = overdueDays > 0 ? t('review.overdue', { n: overdueDays }) : t('review.dueToday');

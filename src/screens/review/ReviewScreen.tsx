@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MascotCard } from '@/components/MascotCard';
 import { TabListPage, TabTitle } from '@/components/TabPage';
 import { useDueReviews } from '@/hooks/useCourseProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { t } from '@/i18n';
 
 import { EmptyReview } from './EmptyReview';
 import { ReviewRow } from './ReviewRow';
 
 export function ReviewScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const reviews = useDueReviews();
   const [oldestReview] = reviews;
@@ -19,7 +18,6 @@ export function ReviewScreen(): ReactElement {
   return (
     <TabListPage
       items={reviews}
-      initialRowCount={9}
       renderRow={(review) => <ReviewRow review={review} />}
       header={
         <>

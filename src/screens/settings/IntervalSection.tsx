@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,13 +11,13 @@ import { areIntervalsIncreasing, DEFAULT_INTERVALS } from '@/domain/reviewSchedu
 import type { ReviewIntervals } from '@/domain/types';
 import { useSetting, useStores, useUpdateSettings } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { IntervalStepper } from './IntervalStepper';
 import { SettingsSection } from './SettingsSection';
 
 /** The steppers edit a draft, so that the learner can pass through an invalid combination. */
 export function IntervalSection(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { showNotice } = useStores().services;
   const updateSettings = useUpdateSettings();
@@ -29,7 +28,7 @@ export function IntervalSection(): ReactElement {
 
   useEffect(() => {
     if (!isValid) AccessibilityInfo.announceForAccessibility(t('settings.intervalsInvalid'));
-  }, [isValid, t]);
+  }, [isValid]);
 
   function changeDraft(index: number, days: number): void {
     const nextDraft: [...ReviewIntervals] = [...draft];

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { CARD_PADDING } from '@/constants/spacing';
 import { MAX_INTERVAL_DAYS, MIN_INTERVAL_DAYS } from '@/domain/reviewSchedule';
+import { t } from '@/i18n';
 
 interface IntervalStepperProps {
   reviewNumber: number;
@@ -18,7 +18,6 @@ export function IntervalStepper({
   days,
   onChange,
 }: IntervalStepperProps): ReactElement {
-  const { t } = useTranslation();
   const name = t('settings.intervalName', { n: reviewNumber });
   const value = t('settings.intervalValue', { n: days });
   const buttonProps = {

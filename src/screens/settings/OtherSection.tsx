@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowsCard } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
@@ -8,12 +7,12 @@ import { TileRow } from '@/components/TileRow';
 import { Touchable } from '@/components/Touchable';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useStores } from '@/hooks/useStores';
+import { t } from '@/i18n';
 import { resetAppStores } from '@/stores/appStores';
 
 import { SettingsSection } from './SettingsSection';
 
 export function OtherSection(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const stores = useStores();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);

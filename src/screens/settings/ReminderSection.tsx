@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,11 +11,11 @@ import { Touchable } from '@/components/Touchable';
 import { CARD_GAP, RADIUS } from '@/constants/spacing';
 import { useSetting, useStores } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 import { SettingsSection } from './SettingsSection';
 
 export function ReminderSection(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { reminderStore, services } = useStores();
   const { TimePicker, openSystemSettings } = services;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TabPage } from '@/components/TabPage';
 import { BGM_TRACKS, PRACTICE_MODES, THEMES } from '@/domain/settings';
 import { LEVELS } from '@/domain/types';
+import { t } from '@/i18n';
 
 import { IntervalSection } from './IntervalSection';
 import { OptionSection } from './OptionSection';
@@ -12,7 +12,6 @@ import { ReminderSection } from './ReminderSection';
 import { VolumeSlider } from './VolumeSlider';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
     <TabPage title={t('tab.Settings')}>
       <IntervalSection />

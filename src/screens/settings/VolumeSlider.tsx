@@ -1,18 +1,17 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { useSetting, useUpdateSettings } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n';
 
 /** Coarse enough that a drag saves a few times, not on every frame. */
 const VOLUME_STEP = 0.05;
 
 export function VolumeSlider(): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const updateSettings = useUpdateSettings();
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AttemptFrame } from '@/components/attempt/AttemptFrame';
 import { AttemptProvider } from '@/components/attempt/AttemptProvider';
@@ -7,10 +6,10 @@ import { QuestionRunner } from '@/components/questionRunner/QuestionRunner';
 import { ResultPage } from '@/components/result/ResultPage';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useTabAction } from '@/hooks/useTabAction';
+import { t } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/types';
 
 function DrillResult(): ReactElement {
-  const { t } = useTranslation();
   const { questions, answers } = useAttempt((state) => state.run);
   return (
     <ResultPage
@@ -22,7 +21,6 @@ function DrillResult(): ReactElement {
 }
 
 function DrillQuestions(): ReactElement {
-  const { t } = useTranslation();
   const hasAnswers = useAttempt((state) => state.run.answers.length > 0);
   const finishAttempt = useAttempt((state) => state.finishAttempt);
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Chip } from '@/components/Chip';
@@ -13,9 +12,9 @@ import { POINTS } from '@/content/course';
 import { QUESTIONS_PER_LESSON, type PointSummary } from '@/content/types';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProgress } from '@/hooks/useStores';
+import { t } from '@/i18n';
 
 function WeakRow({ point }: { point: PointSummary }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const lastScore = useProgress((state) => state.progressByPointId[point.id]?.lastScore ?? null);
   const scoreLabel =
@@ -40,7 +39,6 @@ function WeakRow({ point }: { point: PointSummary }): ReactElement {
 }
 
 function EmptyWeak(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
     <TabPage title={t('tab.Weak')}>
@@ -60,7 +58,6 @@ function EmptyWeak(): ReactElement {
 }
 
 export function WeakScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const weakPoints = useProgress(
     useShallow((state) => POINTS.filter((point) => state.progressByPointId[point.id]?.weak)),
@@ -70,7 +67,6 @@ export function WeakScreen(): ReactElement {
   return (
     <TabListPage
       items={weakPoints}
-      initialRowCount={9}
       renderRow={(point) => <WeakRow point={point} />}
       header={
         <>
