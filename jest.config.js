@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
+  '@shopify/flash-list',
   'standard-navigation',
   'markdown-it',
   'get-east-asian-width',

@@ -23,7 +23,7 @@ import {
   openTab,
   pressControl,
   renderApp,
-  scrollToRow,
+  scrollToRowIndex,
   selectOption,
   startFirstQuest,
   submitText,
@@ -108,7 +108,8 @@ it('5. Four-choice mode: four options show, and one tap grades the question', as
 
 it('6. Quest unlock and clear: point 20 opens quest 1, and 16 of 20 wins a trophy', async () => {
   await launchApp({ studiedCount: 19 });
-  expect(await scrollToRow(/^まとめクエスト 1、/)).toHaveAccessibleName(/あと1項目/);
+  await scrollToRowIndex(18);
+  expect(screen.getByRole('button', { name: /^まとめクエスト 1、あと1項目/ })).toBeOnTheScreen();
 
   await completeNextLesson();
   await pressControl('まとめクエストへ');

@@ -4,10 +4,10 @@ import { migrateDatabase } from '@/database/migrations';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/types';
 
+import { SqliteFile } from './sqliteFile';
 import { writeSample, type Sample } from '../../dev/sampleProgress';
 import { createFakeReminder } from '../../dev/standIns/fakeReminder';
 import { addWriteFaults } from '../../dev/standIns/faultyDatabase';
-import { SqliteFile } from './sqliteFile';
 
 /** A Monday, 08:30 in Japan and still the 10th in UTC. */
 export const START_TIME = '2027-01-11T08:30:00+09:00';

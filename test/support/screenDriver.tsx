@@ -7,9 +7,9 @@ import { getPoint } from '@/content/course';
 import { showNotice } from '@/services/notice';
 import { isQuestQuestion } from '@/stores/attemptPlan';
 
-import type { Sample } from '../../dev/sampleProgress';
 import { findQuestionByTestId, listDistractors } from './courseQuestions';
 import { FakeDevice } from './fakeDevice';
+import type { Sample } from '../../dev/sampleProgress';
 
 type Name = string | RegExp;
 
@@ -124,28 +124,27 @@ export async function completeNextLesson(wrongCount = 0) {
   await answerQuestions(5, wrongCount);
 }
 
-/** Reports a layout and scroll offset to the visible list, which then mounts the rows near `y`. */
-export async function scrollListTo(y: number) {
-  const list = screen.getByTestId('tab-list');
-  const layoutMeasurement = { width: 390, height: 844 };
-  const contentSize = { width: 390, height: 8000 };
-  fireEvent(list, 'layout', { nativeEvent: { layout: layoutMeasurement } });
-  fireEvent(list, 'contentSizeChange', contentSize.width, contentSize.height);
-  fireEvent.scroll(list, {
-    nativeEvent: { contentOffset: { x: 0, y }, contentSize, layoutMeasurement },
-  });
-  await advanceTime(100);
-}
-
-export async function scrollToRow(name: Name) {
-  for (let step = 0; step < 40 && !screen.queryByRole('button', { name }); step += 1) {
-    await scrollListTo(step * 100);
-  }
-  return screen.getByRole('button', { name });
+/** Scrolls the visible list to its row at `rowIndex`, which mounts the rows around it. */
+export async function scrollToRowIndex(rowIndex: number) {
+  const nativeEvent = {
+    contentOffset: { x: 0, y: rowIndex * 64 },
+    contentSize: { width: 390, height: 8000 },
+    layoutMeasurement: { width: 390, height: 844 },
+  };
+  fireEvent.scroll(screen.getByTestId('tab-list'), { nativeEvent });
+  await advanceTime(200);
 }
 
 export async function startFirstQuest() {
-  await scrollToRow(/^まとめクエスト 1、/);
+  await scrollToRowIndex(18);
   await pressControl(/^まとめクエスト 1、/);
   await pressControl('クエストを始める');
+}
+
+/** Delivers two presses before React has rendered the result of the first. */
+export function pressTwice(element: Parameters<typeof fireEvent.press>[0]) {
+  act(() => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+  });
 }

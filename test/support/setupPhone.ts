@@ -20,9 +20,18 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
   return {
     ...registry,
-    getEnforcing: (name: string) => (/^RNC\w+Picker$/.test(name) ? {} : registry.getEnforcing(name)),
+    getEnforcing: (name: string) =>
+      /^RNC\w+Picker$/.test(name) ? {} : registry.getEnforcing(name),
   };
 });
+
+// FlashList sizes its window from measurements: a 390 × 844 viewport and 64 dp rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
 
 // The preset's components have no layout.
 for (const Component of [Text, View]) Component.prototype.getBoundingClientRect = measureOnGrid;

@@ -6,9 +6,9 @@ import type { AttemptPlan } from '@/stores/attemptPlan';
 import { createAttemptStore, type AttemptState } from '@/stores/attemptStore';
 import { connectLifecycle } from '@/stores/connectLifecycle';
 
-import type { Sample } from '../../dev/sampleProgress';
 import { listDistractors } from './courseQuestions';
 import { FakeDevice } from './fakeDevice';
+import type { Sample } from '../../dev/sampleProgress';
 
 type AttemptStore = StoreApi<AttemptState>;
 
