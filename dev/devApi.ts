@@ -3,11 +3,14 @@ import type { Services } from '@/services/types';
 
 import { devState, type DevState } from './devState';
 import { writeSample, type Sample } from './sampleProgress';
+import { countOpenTransactions } from './standIns/faultyDatabase';
 
 /** What the dev controls, the browser tests and the debugger's console can do to a running app. */
 export interface DevApi {
   getState(): DevState;
   setState(changes: Partial<DevState>): void;
+  /** Returns true if no transaction is open. */
+  isDatabaseIdle(): boolean;
   /** Replaces the stored data. The app shows it after a reload. */
   writeSample(sample: Sample): Promise<void>;
 }
@@ -20,6 +23,7 @@ export function createDevApi({ clock, firstLaunchFlag, openDatabase }: Services)
   return {
     getState: devState.getState,
     setState: (changes) => void devState.setState(changes),
+    isDatabaseIdle: () => countOpenTransactions() === 0,
     async writeSample(sample) {
       const database = await openDatabase();
       await migrateDatabase(database);

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { DevSettings, Platform } from 'react-native';
 
-import { ignoreMediaRejections } from './browser/ignoreMediaRejections';
+import { ignoreBrowserErrors } from './browser/ignoreBrowserErrors';
 import { Workbench } from './browser/Workbench';
 import { createDevServices } from './createDevServices';
 import { createDevApi } from './devApi';
@@ -24,7 +24,7 @@ function addDevMenuItems(): void {
 function createDevApp(): ComponentType {
   const services = createDevServices();
   globalThis.devApi = createDevApi(services);
-  if (Platform.OS === 'web') ignoreMediaRejections();
+  if (Platform.OS === 'web') ignoreBrowserErrors();
   else addDevMenuItems();
   return function DevApp(): ReactElement {
     return <App services={services} />;

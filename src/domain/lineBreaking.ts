@@ -19,8 +19,11 @@ const MAX_LAST_WORD_LENGTH = 7;
 /** A shorter last line, such as 「す。」, looks like a mistake. */
 const MIN_LAST_LINE_LENGTH = 3;
 
-/** `prose` breaks wherever Japanese allows; `phrase` also keeps Japanese words whole. */
-export type BreakStyle = 'prose' | 'phrase';
+/**
+ * `character` breaks wherever Japanese allows; `prose` also avoids a very short last line;
+ * `phrase` keeps Japanese words whole.
+ */
+export type BreakStyle = 'character' | 'prose' | 'phrase';
 
 function isInsideWord(before: string, after: string): boolean {
   return WORD_CHARACTER.test(before) && WORD_CHARACTER.test(after);
@@ -36,7 +39,7 @@ function canBreakBetween(before: string, after: string, style: BreakStyle): bool
   if (NO_LINE_START.test(after) || NO_LINE_END.test(before)) return false;
   if (isInsideWord(before, after)) return false;
   if (TERM_PREFIX.test(before) && KANJI.test(after)) return false;
-  return style === 'prose' || !isInsideJapaneseWord(before, after);
+  return style !== 'phrase' || !isInsideJapaneseWord(before, after);
 }
 
 function listBreakOffsets(text: string, { start, end }: TextRange, style: BreakStyle): number[] {

@@ -1,4 +1,4 @@
-import { computeColumnWidths, estimateTextWidth } from './tableLayout';
+import { chooseCellBreakStyle, computeColumnWidths, estimateTextWidth } from './tableLayout';
 
 const CELL_PADDING = 1;
 
@@ -55,5 +55,18 @@ describe('estimateTextWidth', () => {
     expect(estimateTextWidth('語')).toBe(1);
     expect(estimateTextWidth('가')).toBeLessThan(1);
     expect(estimateTextWidth('a')).toBeLessThan(estimateTextWidth('가'));
+  });
+});
+
+describe('chooseCellBreakStyle', () => {
+  const text = '눕다（横になる）';
+  const cell = { start: 0, end: text.length };
+
+  it('keeps Japanese words whole when the widest one fits', () => {
+    expect(chooseCellBreakStyle(text, cell, 6)).toBe('phrase');
+  });
+
+  it('breaks between characters when a Japanese word is wider than the cell', () => {
+    expect(chooseCellBreakStyle(text, cell, 5)).toBe('character');
   });
 });

@@ -1,8 +1,12 @@
-import { splitIntoSegments } from './lineBreaking';
+import { splitIntoSegments, type BreakStyle } from './lineBreaking';
 import type { TextRange } from './types';
 
 const HANGUL_CHARACTER = /[가-힣ㄱ-ㅣ]/;
 const ASCII_CHARACTER = /[ -~]/;
+/** A table stacks rather than wrap a Japanese word in a narrower column than this many em. */
+const MIN_JAPANESE_LINE_WIDTH = 4;
+
+const ROUNDING_TOLERANCE = 0.001;
 
 /** Upper estimates of Pretendard JP's advance widths, in em. */
 function estimateCharacterWidth(character: string): number {
@@ -19,31 +23,37 @@ export function estimateTextWidth(text: string): number {
   return sumNumbers([...text].map(estimateCharacterWidth));
 }
 
-/** A longer Japanese phrase may wrap inside its cell rather than force the table to stack. */
-const MAX_UNBROKEN_JAPANESE_WIDTH = 4;
-
-function estimateMinimumWidth(segment: string): number {
-  const width = estimateTextWidth(segment);
-  return HANGUL_CHARACTER.test(segment) ? width : Math.min(width, MAX_UNBROKEN_JAPANESE_WIDTH);
+function measureWidestRange(text: string, ranges: TextRange[]): number {
+  return Math.max(0, ...ranges.map(({ start, end }) => estimateTextWidth(text.slice(start, end))));
 }
 
-interface ColumnExtent {
-  minimum: number;
-  preferred: number;
+function measureWidestSegment(text: string, cells: TextRange[], style: BreakStyle): number {
+  return measureWidestRange(
+    text,
+    cells.flatMap((cell) => splitIntoSegments(text, cell, style)),
+  );
 }
 
-function measureColumn(text: string, cells: TextRange[], cellPadding: number): ColumnExtent {
-  const sliceText = ({ start, end }: TextRange): string => text.slice(start, end);
-  const segments = cells.flatMap((cell) => splitIntoSegments(text, cell, 'phrase'));
-  return {
-    minimum: Math.max(0, ...segments.map(sliceText).map(estimateMinimumWidth)) + cellPadding,
-    preferred: Math.max(...cells.map(sliceText).map(estimateTextWidth)) + cellPadding,
-  };
+/** Keeps Japanese words whole in `cell` if each of them fits in `contentWidth` em. */
+export function chooseCellBreakStyle(
+  text: string,
+  cell: TextRange,
+  contentWidth: number,
+): BreakStyle {
+  return measureWidestSegment(text, [cell], 'phrase') <= contentWidth + ROUNDING_TOLERANCE
+    ? 'phrase'
+    : 'character';
+}
+
+/** Returns widths between `narrow` and `wide` that add up to `tableWidth`. */
+function interpolateWidths(narrow: number[], wide: number[], tableWidth: number): number[] {
+  const ratio = (tableWidth - sumNumbers(narrow)) / (sumNumbers(wide) - sumNumbers(narrow));
+  return narrow.map((width, index) => width + ((wide[index] ?? width) - width) * ratio);
 }
 
 /**
- * Returns the relative width of each column, or null if the columns cannot fit side by side
- * without splitting a Korean word. `tableWidth` and `cellPadding` (both sides) are in em.
+ * Returns the width of each column, or null if the columns cannot fit side by side without
+ * splitting a Korean word. All widths, and `cellPadding` (both sides together), are in em.
  */
 export function computeColumnWidths(
   text: string,
@@ -51,18 +61,23 @@ export function computeColumnWidths(
   tableWidth: number,
   cellPadding: number,
 ): number[] | null {
-  const columns = (rows[0] ?? []).map((_, columnIndex) =>
-    measureColumn(
-      text,
-      rows.flatMap((row) => row[columnIndex] ?? []),
-      cellPadding,
-    ),
-  );
-  const minimumTotal = sumNumbers(columns.map((column) => column.minimum));
-  const preferredTotal = sumNumbers(columns.map((column) => column.preferred));
-  if (preferredTotal <= tableWidth) return columns.map((column) => column.preferred);
-  if (minimumTotal > tableWidth) return null;
+  const columns = (rows[0] ?? []).map((_, index) => rows.flatMap((row) => row[index] ?? []));
+  const unwrapped = columns.map((cells) => measureWidestRange(text, cells) + cellPadding);
+  if (sumNumbers(unwrapped) <= tableWidth) return unwrapped;
 
-  const growthRatio = (tableWidth - minimumTotal) / (preferredTotal - minimumTotal);
-  return columns.map(({ minimum, preferred }) => minimum + (preferred - minimum) * growthRatio);
+  const byPhrase = columns.map(
+    (cells) => measureWidestSegment(text, cells, 'phrase') + cellPadding,
+  );
+  if (sumNumbers(byPhrase) <= tableWidth) return interpolateWidths(byPhrase, unwrapped, tableWidth);
+
+  const byCharacter = columns.map((cells) => {
+    const japaneseWidth = Math.min(
+      measureWidestSegment(text, cells, 'phrase'),
+      MIN_JAPANESE_LINE_WIDTH,
+    );
+    return Math.max(measureWidestSegment(text, cells, 'character'), japaneseWidth) + cellPadding;
+  });
+  if (sumNumbers(byCharacter) <= tableWidth)
+    return interpolateWidths(byCharacter, byPhrase, tableWidth);
+  return null;
 }

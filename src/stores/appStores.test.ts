@@ -83,6 +83,14 @@ describe('resetAppStores', () => {
     expect(stores.device.reminder.scheduledTimes.size).toBe(0);
   });
 
+  it('cancels the reminder at the next launch if cancelling failed', async () => {
+    jest.spyOn(stores.device.reminder, 'cancel').mockRejectedValueOnce(new Error('Cancel error'));
+    await resetAppStores(stores);
+    const relaunchedStores = await relaunchStores(stores.device);
+    await relaunchedStores.reminderStore.getState().refreshReminder();
+    expect(stores.device.reminder.scheduledTimes.size).toBe(0);
+  });
+
   it('does not restore rows from writes that failed earlier', async () => {
     stores.device.shouldFailWrite = () => true;
     completeAttempt(stores, { type: 'lesson', pointId: 'ida' });

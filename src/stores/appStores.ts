@@ -52,10 +52,13 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
 /** Cancels the reminder, deletes every user table's rows and returns to first launch. */
 export async function resetAppStores(stores: AppStores): Promise<void> {
   await stores.reminderStore.getState().setReminderOn(false);
+  const { notificationId } = stores.settingsStore.getState().settings;
   stores.reminderStore.setState({ isPermissionDenied: false });
   stores.settingsStore.setState({ settings: DEFAULT_SETTINGS, isFirstLaunch: true });
   stores.progressStore.setState({ progressByPointId: {}, resultByQuestId: {}, studyDays: [] });
   stores.highlightStore.setState({ highlights: [] });
   stores.writeQueue.enqueueWrite(deleteUserData);
+  // The id remains only if cancelling failed; keeping it lets `refreshReminder` try again.
+  if (notificationId !== null) stores.settingsStore.getState().updateSettings({ notificationId });
   stores.writeQueue.enqueueAfterCommit(() => stores.services.firstLaunchFlag.setCompleted(false));
 }

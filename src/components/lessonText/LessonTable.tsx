@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CARD_PADDING, PAGE_MARGIN, RADIUS } from '@/constants/spacing';
 import { TEXT_PRESETS, type TextPresetName } from '@/constants/typography';
-import { computeColumnWidths } from '@/domain/tableLayout';
+import { chooseCellBreakStyle, computeColumnWidths } from '@/domain/tableLayout';
 import type { TextRange } from '@/domain/types';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
@@ -28,7 +28,8 @@ export function LessonTable({ rows }: { rows: TextRange[][] }): ReactElement {
   const { text } = useField().lessonText;
   const emSize = TEXT_PRESETS.tableCell.fontSize * fontScale;
   const tableWidth = (windowWidth - TABLE_INSET) / emSize;
-  const columnWidths = computeColumnWidths(text, rows, tableWidth, (2 * CELL_PADDING) / emSize);
+  const cellPadding = (2 * CELL_PADDING) / emSize;
+  const columnWidths = computeColumnWidths(text, rows, tableWidth, cellPadding);
   const headers = rows[0]?.map(({ start, end }) => text.slice(start, end)) ?? [];
 
   return (
@@ -47,7 +48,11 @@ export function LessonTable({ rows }: { rows: TextRange[][] }): ReactElement {
               range={cell}
               preset={getCellPreset(rowIndex, columnIndex)}
               color={rowIndex === 0 || columnIndex === 0 ? 'textSecondary' : 'text'}
-              breakStyle="phrase"
+              breakStyle={chooseCellBreakStyle(
+                text,
+                cell,
+                (columnWidths?.[columnIndex] ?? tableWidth) - cellPadding,
+              )}
               formatLabel={(cellText) =>
                 rowIndex === 0
                   ? cellText

@@ -11,6 +11,8 @@ import { Text } from '../Text';
 
 /** A longer title would wrap at the full size on a 320 dp screen. */
 const MAX_FULL_SIZE_TITLE_LENGTH = 11;
+/** A title that lists several forms breaks only after a comma. */
+const SPACE_INSIDE_FORM = /([^,]) (?!\()/g;
 
 export const TitleBlock = memo(function TitleBlock({ lesson }: { lesson: Lesson }): ReactElement {
   const { order, testGrades, title, meaningJa } = getPoint(lesson.pointId);
@@ -24,7 +26,7 @@ export const TitleBlock = memo(function TitleBlock({ lesson }: { lesson: Lesson 
         role="heading"
         preset={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'screenTitle' : 'lessonTitle'}
         isCentered
-        text={title}
+        text={title.replace(SPACE_INSIDE_FORM, '$1\u00A0')}
       />
       <Text preset="title" color="textSecondary" isCentered>
         {meaningJa}

@@ -14,10 +14,13 @@ import { POINTS } from '@/content/course';
 import { summarizeLevel } from '@/domain/courseProgress';
 import type { Level } from '@/domain/types';
 import { useProgress } from '@/hooks/useStores';
-import { createStylesHook } from '@/hooks/useTheme';
+import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
 import { GrowingPlant } from './GrowingPlant';
+
+/** In a narrower window, 中級 100/100 does not fit on one line of a card. */
+const MIN_ONE_LINE_WINDOW_WIDTH = 360;
 
 interface LevelCardProps {
   level: Level;
@@ -32,6 +35,7 @@ export function LevelCard({ level, isSelected, onPress }: LevelCardProps): React
   );
   const { totalCount, studiedCount, masteredCount, growthStage } = summary;
   const name = t(`level.${level}.name`);
+  const isNarrow = useTheme().windowWidth < MIN_ONE_LINE_WINDOW_WIDTH;
   const tint = LEVEL_TINTS[level];
   return (
     <Touchable
@@ -49,7 +53,8 @@ export function LevelCard({ level, isSelected, onPress }: LevelCardProps): React
       <GrowingPlant stage={growthStage} />
       <View style={styles.details}>
         <Text preset="defaultBold" isCentered>
-          {name}{' '}
+          {name}
+          {isNarrow ? '\n' : ' '}
           <Text preset="secondaryBold" color="textSecondary">
             {studiedCount}/{totalCount}
           </Text>
