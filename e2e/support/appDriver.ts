@@ -64,6 +64,11 @@ export class AppDriver {
     await this.loadSample(sample);
   }
 
+  /** Writes are not awaited by any screen, so a restart straight after one could lose it. */
+  async waitForWrites(): Promise<void> {
+    await this.page.waitForFunction(() => devApi.isDatabaseIdle());
+  }
+
   async restart(): Promise<void> {
     await this.page.goto('/');
     await this.getTab('ホーム').waitFor();
@@ -72,12 +77,17 @@ export class AppDriver {
   /** Scrolls Home down until the virtualized list has mounted `row`, and centers it. */
   async scrollToRow(row: Locator): Promise<void> {
     const list = this.page.getByTestId('tab-list').first();
-    while ((await row.count()) === 0) {
-      await list.evaluate((element) => element.scrollBy(0, element.clientHeight / 2));
+    let isCentered = false;
+    // The list can recycle a row between any two steps, so a centered row is looked up once more.
+    while (!isCentered || (await row.count()) === 0) {
+      isCentered = await row.evaluateAll(([element]) => {
+        element?.scrollIntoView({ block: 'center' });
+        return element !== undefined;
+      });
+      if (!isCentered)
+        await list.evaluate((element) => element.scrollBy(0, element.clientHeight / 2));
       await this.page.waitForTimeout(LIST_UPDATE_MS);
     }
-    await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    await this.page.waitForTimeout(LIST_UPDATE_MS);
   }
 
   /** Switches Home to the point's level if necessary and scrolls to its row. */
