@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
-export const DEV_STATE_KEY = 'devState';
+const DEV_STATE_KEY = 'devState';
 
-export const DEFAULT_DEV_STATE = {
+const DEFAULT_DEV_STATE = {
   dayOffset: 0,
   /** Multiplies the device's font scale. */
   fontScale: 1,

@@ -3,14 +3,14 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { DevSettings, Platform } from 'react-native';
 
+import { DevControlsPage } from './browser/DevControlsPage';
 import { ignoreBrowserErrors } from './browser/ignoreBrowserErrors';
-import { Workbench } from './browser/Workbench';
 import { createDevServices } from './createDevServices';
 import { createDevApi } from './devApi';
 import { DEV_CONTROLS } from './devControls';
 import { devState } from './devState';
 
-const MIN_WORKBENCH_WIDTH = 760;
+const MIN_CONTROLS_PAGE_WIDTH = 760;
 
 function addDevMenuItems(): void {
   for (const { group, label, run, needsReload } of DEV_CONTROLS) {
@@ -31,8 +31,8 @@ function createDevApp(): ComponentType {
   };
 }
 
-const isWideBrowser = Platform.OS === 'web' && window.innerWidth >= MIN_WORKBENCH_WIDTH;
-const Content = isWideBrowser ? Workbench : createDevApp();
+const isWideBrowser = Platform.OS === 'web' && window.innerWidth >= MIN_CONTROLS_PAGE_WIDTH;
+const Content = isWideBrowser ? DevControlsPage : createDevApp();
 
 function DevRoot(): ReactElement | null {
   const [isHydrated, setIsHydrated] = useState(false);

@@ -24,6 +24,7 @@ for (const { id: questId } of QUESTS) {
     for (const { id } of POINTS.filter(({ order }) => getQuestIdForOrder(order) === questId)) {
       await app.openLesson(id);
       const runTexts = await page.getByTestId(/-run-/).allTextContents();
+      expect(runTexts).toContain('作り方');
       expect
         .soft(
           runTexts.filter((text) => MARKUP.test(text)),

@@ -6,7 +6,7 @@ import type { LessonField } from '@/domain/types';
 import type { AppDriver } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 import {
-  Finger,
+  TouchPointer,
   getCenter,
   getCharacter,
   listHighlightedOffsets,
@@ -42,7 +42,7 @@ async function openLesson(app: AppDriver, fontScale = 1) {
   await app.setDevState({ fontScale });
   await app.loadSample({ studiedCount: 50 });
   await app.tapButton(/^つぎへ/);
-  await app.page.getByTestId('lesson-article-complete').waitFor();
+  await app.waitForArticle();
 }
 
 async function turnOnHighlighter(page: Page) {
@@ -81,28 +81,28 @@ test.describe('with the highlighter on', () => {
   test('the highlight follows the finger before it lifts, and shrinks on the way back', async ({
     page,
   }) => {
-    const finger = await Finger.create(page);
+    const pointer = await TouchPointer.create(page);
     const findCenter = (offset: number) => getCenter(getCharacter(page, 'explanation', offset));
 
-    await finger.trace(await findCenter(1), await findCenter(15));
+    await pointer.trace(await findCenter(1), await findCenter(15));
     await expectHighlight(page, 'explanation', listExpectedOffsets('explanation', 1, 15));
 
-    await finger.moveTo(await findCenter(8));
+    await pointer.moveTo(await findCenter(8));
     await expectHighlight(page, 'explanation', listExpectedOffsets('explanation', 1, 8));
   });
 
   test('a long press marks the character under the finger', async ({ page }) => {
-    const finger = await Finger.create(page);
-    await finger.press(await getCenter(getCharacter(page, 'explanation', 8)));
+    const pointer = await TouchPointer.create(page);
+    await pointer.press(await getCenter(getCharacter(page, 'explanation', 8)));
     await page.waitForTimeout(LONG_PRESS_MS);
     await expectHighlight(page, 'explanation', [8]);
   });
 
   test('a vertical drag scrolls and marks nothing', async ({ page }) => {
-    const finger = await Finger.create(page);
-    await finger.press({ x: 200, y: 600 });
-    await finger.moveTo({ x: 200, y: 300 }, 3);
-    await finger.lift();
+    const pointer = await TouchPointer.create(page);
+    await pointer.press({ x: 200, y: 600 });
+    await pointer.moveTo({ x: 200, y: 300 }, 3);
+    await pointer.lift();
 
     const article = page.getByTestId('lesson-article-complete');
     await expect.poll(() => article.evaluate((element) => element.scrollTop)).toBeGreaterThan(100);
@@ -138,6 +138,7 @@ test('neither the toggle nor a highlight moves any character', async ({ app, pag
   await turnOnHighlighter(page);
   await traceCharacters(page, 'explanation', 1, 40);
 
+  await expectHighlight(page, 'explanation', listExpectedOffsets('explanation', 1, 40));
   expect(await listPositions()).toEqual(positionsBefore);
 });
 

@@ -1,14 +1,14 @@
 import { expect, test } from './support/fixtures';
 import { listClippedTexts, listInadequateControls } from './support/layoutAudit';
-import { TOURS } from './support/tours';
+import { SCENARIOS } from './support/scenarios';
 
 test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
 
 const SETTLE_MS = 400;
 
 for (const fontScale of [1, 2]) {
-  for (const [tourName, runTour] of Object.entries(TOURS)) {
-    test(`${tourName}: at 320×568 and ${fontScale}× font size, text fits and controls are usable`, async ({
+  for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+    test(`${scenarioName}: at 320×568 and ${fontScale}× font size, text fits and controls are usable`, async ({
       app,
       page,
     }) => {
@@ -16,7 +16,7 @@ for (const fontScale of [1, 2]) {
       await app.setDevState({ fontScale });
       await app.launchFresh();
 
-      await runTour(app, async (stateName) => {
+      await runScenario(app, async (stateName) => {
         await page.waitForTimeout(SETTLE_MS);
         expect.soft(await listClippedTexts(page), `clipped text in ${stateName}`).toEqual([]);
         expect.soft(await listInadequateControls(page), `controls in ${stateName}`).toEqual([]);

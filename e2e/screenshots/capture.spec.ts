@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { TOURS } from '../support/tours';
+import { SCENARIOS } from '../support/scenarios';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 /** Longer than the app's longest animation. */
@@ -17,8 +17,8 @@ for (const [variantName, { colorScheme, viewport, fontScale }] of Object.entries
   test.describe(variantName, () => {
     test.use({ colorScheme, viewport });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(tourName, async ({ app, page, context }) => {
+    for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+      test(scenarioName, async ({ app, page, context }) => {
         async function captureState(stateName: string): Promise<void> {
           await page.waitForTimeout(SETTLE_MS);
           await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${stateName}.png` });
@@ -31,7 +31,7 @@ for (const [variantName, { colorScheme, viewport, fontScale }] of Object.entries
         await app.setDevState({ fontScale });
         await app.launchFresh();
 
-        await runTour(app, async (stateName) => {
+        await runScenario(app, async (stateName) => {
           await captureState(stateName);
           if (stateName !== 'solve-input' || fontScale !== 1) return;
           // A browser has no on-screen keyboard; a shorter window leaves the same space.

@@ -26,9 +26,13 @@ export class AppDriver {
     return this.getButton(new RegExp(`^No\\.${getPoint(pointId).order} `));
   }
 
-  /** Waits out the double-tap shield first; Playwright would scroll the page while retrying. */
+  async waitUntilInteractive(): Promise<void> {
+    await this.page.getByTestId('double-tap-guard').first().waitFor({ state: 'detached' });
+  }
+
+  /** Waits out the double-tap guard first; Playwright would scroll the page while retrying. */
   async tapControl(control: Locator): Promise<void> {
-    await this.page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+    await this.waitUntilInteractive();
     await control.tap();
   }
 
@@ -101,7 +105,12 @@ export class AppDriver {
   /** Opens a lesson from Home and waits until its last block has mounted. */
   async openLesson(pointId: string): Promise<void> {
     await (await this.revealPointRow(pointId)).tap();
+    await this.waitForArticle();
+  }
+
+  async waitForArticle(): Promise<void> {
     await this.page.getByTestId('lesson-article-complete').waitFor();
+    await this.waitUntilInteractive();
   }
 
   async leaveAttempt(): Promise<void> {

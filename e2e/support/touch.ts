@@ -1,6 +1,6 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
-import type { Point } from '@/domain/hitTest';
+import type { Coordinates } from '@/domain/hitTest';
 import type { LessonField } from '@/domain/types';
 
 const MOVE_STEP_COUNT = 8;
@@ -11,23 +11,23 @@ export function getCharacter(page: Page, field: LessonField, offset: number): Lo
   return page.getByTestId(`${field}-character-${offset}`);
 }
 
-export async function getCenter(locator: Locator): Promise<Point> {
+export async function getCenter(locator: Locator): Promise<Coordinates> {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} has no bounding box`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 /** One finger, driven through Chromium's real touch input. */
-export class Finger {
-  private position: Point = { x: 0, y: 0 };
+export class TouchPointer {
+  private position: Coordinates = { x: 0, y: 0 };
 
   private constructor(private readonly session: CDPSession) {}
 
-  static async create(page: Page): Promise<Finger> {
-    return new Finger(await page.context().newCDPSession(page));
+  static async create(page: Page): Promise<TouchPointer> {
+    return new TouchPointer(await page.context().newCDPSession(page));
   }
 
-  async press(point: Point): Promise<void> {
+  async press(point: Coordinates): Promise<void> {
     this.position = point;
     await this.session.send('Input.dispatchTouchEvent', {
       type: 'touchStart',
@@ -35,7 +35,7 @@ export class Finger {
     });
   }
 
-  async moveTo(target: Point, stepCount = MOVE_STEP_COUNT): Promise<void> {
+  async moveTo(target: Coordinates, stepCount = MOVE_STEP_COUNT): Promise<void> {
     const { x, y } = this.position;
     for (let step = 1; step <= stepCount; step += 1) {
       const ratio = step / stepCount;
@@ -57,7 +57,7 @@ export class Finger {
   }
 
   /** Presses `from`, starts sideways as a stroke does, and moves to `to` without lifting. */
-  async trace(from: Point, to: Point): Promise<void> {
+  async trace(from: Coordinates, to: Coordinates): Promise<void> {
     await this.press(from);
     const direction = from.x < 160 ? 1 : -1;
     await this.moveTo({ x: from.x + direction * LEAD_IN_DISTANCE, y: from.y }, 3);
@@ -72,12 +72,12 @@ export async function traceCharacters(
   fromOffset: number,
   toOffset: number,
 ): Promise<void> {
-  const finger = await Finger.create(page);
-  await finger.trace(
+  const pointer = await TouchPointer.create(page);
+  await pointer.trace(
     await getCenter(getCharacter(page, field, fromOffset)),
     await getCenter(getCharacter(page, field, toOffset)),
   );
-  await finger.lift();
+  await pointer.lift();
 }
 
 /** Returns the offsets of the characters that are painted with a background. */

@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { formatReviewEntry, listReviewEntries, sampleEntries } from './review/reviewEntries';
+import { formatReviewEntry, listReviewEntries, sampleEntries } from './proofreading/reviewEntries';
 import { readSourceFilesOrExit } from './sources/sourceFiles';
 import { readSyllabus } from './sources/syllabus';
 

@@ -9,7 +9,7 @@ import { CARD_GAP, RADIUS } from '@/constants/spacing';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 
 import { Button, type ButtonProps } from './Button';
-import { TapShield } from './TapShield';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -62,7 +62,7 @@ export function Dialog(props: DialogProps): ReactElement {
           </View>
         </ScrollView>
       </View>
-      <TapShield />
+      <DoubleTapGuard />
     </Modal>
   );
 }

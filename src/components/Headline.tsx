@@ -24,16 +24,7 @@ export function Headline({ art, title, caption }: HeadlineProps): ReactElement {
   );
 }
 
-export function SectionTitle({ children }: { children: string }): ReactElement {
-  return (
-    <Text role="heading" preset="title" style={styles.sectionTitle}>
-      {children}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   headline: { alignItems: 'center', gap: 4, paddingBottom: 4 },
   title: { marginTop: 4 },
-  sectionTitle: { paddingHorizontal: 4, paddingTop: 4 },
 });

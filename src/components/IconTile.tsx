@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import { RADIUS } from '@/constants/spacing';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -18,7 +19,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   tile: {
     width: 36,
     height: 36,
-    borderRadius: 12,
+    borderRadius: RADIUS.tile,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surfaceMuted,

@@ -3,6 +3,7 @@ import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_GAP, PAGE_MARGIN } from '@/constants/spacing';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { createStylesHook } from '@/hooks/useTheme';
 
 /** The page background, with its content clear of the status bar. */
@@ -24,7 +25,7 @@ export function ScreenBody({ contentContainerStyle, ...props }: ScrollViewProps)
 
 /** The bar that holds a screen's main buttons. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, CARD_GAP);
+  const paddingBottom = useBottomInset();
   return <View style={[useStyles().footer, { paddingBottom }]}>{children}</View>;
 }
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, PAGE_MARGIN } from '@/constants/spacing';
 import { useTabInsets } from '@/hooks/useTabInsets';
 
-import { CardSlice } from './CardSlice';
+import { CardListRow } from './CardListRow';
 import { Screen, ScreenBody } from './Screen';
 import { Text } from './Text';
 
@@ -53,9 +53,9 @@ export function TabListPage<Item extends { id: string | number }>(
   useScrollToTop(listRef);
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
-      <CardSlice index={index} rowCount={items.length}>
+      <CardListRow index={index} rowCount={items.length}>
         {renderRow(item)}
-      </CardSlice>
+      </CardListRow>
     ),
     [items.length, renderRow],
   );

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 
 import type { PointSummary } from '@/content/types';
-import { useProgress, useStores } from '@/hooks/useStores';
+import { useIsWeak } from '@/hooks/useCourseProgress';
+import { useStores } from '@/hooks/useStores';
 import { t } from '@/i18n';
 
 import { IconButton } from './IconButton';
 
 export function WeakStarButton({ point }: { point: PointSummary }): ReactElement {
   const { progressStore } = useStores();
-  const isWeak = useProgress((state) => state.progressByPointId[point.id]?.weak ?? false);
+  const isWeak = useIsWeak(point.id);
   return (
     <IconButton
       role="checkbox"

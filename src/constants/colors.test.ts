@@ -1,9 +1,7 @@
-import { applyOpacity, LEVEL_TINTS, PALETTES, type ColorName } from './colors';
+import { applyOpacity, LEVEL_TINT_OPACITY, LEVEL_TINTS, PALETTES, type ColorName } from './colors';
 
 /** WCAG 2.2, success criterion 1.4.3. */
 const MIN_CONTRAST_RATIO = 4.5;
-/** The strongest tint behind text: the top of a level card's gradient. */
-const LEVEL_TINT_OPACITY = 0.2;
 
 /** Lesson text is plain, secondary (table headers, wrong examples) or emphasized. */
 const LESSON_TEXT: ColorName[] = ['text', 'textSecondary', 'primaryText'];

@@ -62,6 +62,9 @@ export const LEVEL_TINTS: Record<Level, string> = {
   advanced: '#E84B78',
 };
 
+/** The strongest tint behind text: the top of a level card's gradient. */
+export const LEVEL_TINT_OPACITY = 0.2;
+
 export const CONFETTI_COLORS = ['#3B6FE8', '#FBC334', '#FF9DB8', '#46B667'];
 
 /** Returns the six-digit `hexColor` with `opacity` (0 to 1) as its alpha channel. */

@@ -32,10 +32,12 @@ describe('the course index', () => {
     ]);
   });
 
-  it('names an unknown id in the error', () => {
-    expect(() => getPoint('missing')).toThrow('"missing"');
-    expect(() => loadLesson('missing')).toThrow('"missing"');
-    expect(() => loadQuest(11)).toThrow('11');
+  it.each([
+    ['getPoint', () => getPoint('missing'), '"missing"'],
+    ['loadLesson', () => loadLesson('missing'), '"missing"'],
+    ['loadQuest', () => loadQuest(11), '11'],
+  ])('%s names an unknown id in its error', (_name, load, expectedId) => {
+    expect(load).toThrow(expectedId);
   });
 
   it('evaluates no lesson or quest body until one is loaded', () => {

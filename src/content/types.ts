@@ -3,6 +3,11 @@ import type { Level, TextRange } from '@/domain/types';
 /** Marks the blank in `Question.sentenceKo` and `DialogueLine.text`. */
 export const BLANK = '____';
 
+/** The `DialogueLine.speaker` of the learner's own lines. */
+export const LEARNER_SPEAKER = 'あなた';
+
+export const SPEECH_REGISTERS = ['spoken', 'written', 'both'] as const;
+
 export const QUESTIONS_PER_LESSON = 5;
 
 /** Displayed text without markup, and the ranges of it that are emphasized. */
@@ -65,7 +70,7 @@ export interface Question {
 
 export interface Lesson {
   pointId: string;
-  speechRegister: 'spoken' | 'written' | 'both';
+  speechRegister: (typeof SPEECH_REGISTERS)[number];
   confusableIds: string[];
   explanation: LessonText;
   usage: LessonText;

@@ -9,7 +9,7 @@ import { loadStudyDays } from './studyDayRepository';
 import type { Database } from './types';
 
 /** `answer_log` precedes `attempt`, which it references. */
-export const USER_TABLES = [
+const USER_TABLES = [
   'answer_log',
   'attempt',
   'point_progress',

@@ -1,6 +1,7 @@
 import { disassembleCompleteCharacter } from 'es-hangul';
 
 import { listCorrectAnswers, normalizeAnswer, type AnswerKey } from './grading';
+import { HANGUL_CHARACTER } from './hangul';
 
 export type SyllablePart = 'choseong' | 'jungseong' | 'jongseong';
 
@@ -16,7 +17,6 @@ export interface SyllableHint {
 
 export type AnswerHint = { kind: 'noHangul' } | { kind: 'spacing' } | SyllableHint;
 
-const HANGUL_CHARACTER = /[가-힣ㄱ-ㅣ]/;
 const SYLLABLE_PARTS: SyllablePart[] = ['choseong', 'jungseong', 'jongseong'];
 
 function removeSpaces(text: string): string {

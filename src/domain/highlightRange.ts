@@ -5,13 +5,8 @@ export function containsOffset(range: TextRange, offset: number): boolean {
 }
 
 /** Returns true if `a` and `b` overlap or are adjacent. */
-export function areRangesConnected(a: TextRange, b: TextRange): boolean {
+function areRangesConnected(a: TextRange, b: TextRange): boolean {
   return a.start <= b.end && b.start <= a.end;
-}
-
-/** Returns the smallest range that covers `a` and `b`. */
-export function spanRanges(a: TextRange, b: TextRange): TextRange {
-  return { start: Math.min(a.start, b.start), end: Math.max(a.end, b.end) };
 }
 
 /** Returns sorted ranges that cover the same characters and neither overlap nor adjoin. */

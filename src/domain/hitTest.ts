@@ -1,4 +1,4 @@
-export interface Point {
+export interface Coordinates {
   x: number;
   y: number;
 }
@@ -12,14 +12,14 @@ export interface Rectangle {
 
 export interface Hit<Item> {
   item: Item;
-  /** From the point to the item's rectangle; 0 if the point is inside it. */
+  /** From the position to the item's rectangle; 0 if the position is inside it. */
   distance: number;
 }
 
-/** Returns the item on the line nearest to `point` that is horizontally nearest to it. */
+/** Returns the item on the line nearest to `position` that is horizontally nearest to it. */
 export function findNearest<Item>(
   items: Iterable<Item>,
-  { x, y }: Point,
+  { x, y }: Coordinates,
   getRectangle: (item: Item) => Rectangle,
 ): Hit<Item> | undefined {
   let nearest: { item: Item; gapX: number; gapY: number } | undefined;

@@ -39,10 +39,10 @@ export function drawQuestQuestions<Question extends { pointId: string }>(
   questions: readonly Question[],
   random: RandomSource,
 ): Question[] {
-  const drawnByPointId = new Map(
-    shuffleItems(questions, random).map((question) => [question.pointId, question]),
+  const shuffled = shuffleItems(questions, random);
+  return questions.filter(
+    (question) => shuffled.find(({ pointId }) => pointId === question.pointId) === question,
   );
-  return questions.filter((question) => drawnByPointId.get(question.pointId) === question);
 }
 
 export function isClearingScore(score: number): boolean {

@@ -96,8 +96,8 @@ export function advanceQuestion<Run extends AnyRun>(run: Run): Run {
 export function scoreCompletedPoints(run: AnyRun): Map<string, number> {
   const scoreByPointId = new Map<string, number>();
   run.questions.forEach(({ pointId }, index) => {
-    const gain = run.answers[index]?.correctFirst ? 1 : 0;
-    scoreByPointId.set(pointId, (scoreByPointId.get(pointId) ?? 0) + gain);
+    const scoreIncrement = run.answers[index]?.correctFirst ? 1 : 0;
+    scoreByPointId.set(pointId, (scoreByPointId.get(pointId) ?? 0) + scoreIncrement);
   });
   for (const { pointId } of run.questions.slice(run.answers.length)) scoreByPointId.delete(pointId);
   return scoreByPointId;

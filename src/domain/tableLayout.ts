@@ -1,7 +1,7 @@
+import { HANGUL_CHARACTER } from './hangul';
 import { splitIntoSegments, type BreakStyle } from './lineBreaking';
 import type { TextRange } from './types';
 
-const HANGUL_CHARACTER = /[가-힣ㄱ-ㅣ]/;
 const ASCII_CHARACTER = /[ -~]/;
 /** A table stacks rather than wrap a Japanese word in a narrower column than this many em. */
 const MIN_JAPANESE_LINE_WIDTH = 4;
@@ -62,22 +62,23 @@ export function computeColumnWidths(
   cellPadding: number,
 ): number[] | null {
   const columns = (rows[0] ?? []).map((_, index) => rows.flatMap((row) => row[index] ?? []));
-  const unwrapped = columns.map((cells) => measureWidestRange(text, cells) + cellPadding);
-  if (sumNumbers(unwrapped) <= tableWidth) return unwrapped;
+  const unwrappedWidths = columns.map((cells) => measureWidestRange(text, cells) + cellPadding);
+  if (sumNumbers(unwrappedWidths) <= tableWidth) return unwrappedWidths;
 
-  const byPhrase = columns.map(
+  const phraseWidths = columns.map(
     (cells) => measureWidestSegment(text, cells, 'phrase') + cellPadding,
   );
-  if (sumNumbers(byPhrase) <= tableWidth) return interpolateWidths(byPhrase, unwrapped, tableWidth);
+  if (sumNumbers(phraseWidths) <= tableWidth)
+    return interpolateWidths(phraseWidths, unwrappedWidths, tableWidth);
 
-  const byCharacter = columns.map((cells) => {
+  const characterWidths = columns.map((cells) => {
     const japaneseWidth = Math.min(
       measureWidestSegment(text, cells, 'phrase'),
       MIN_JAPANESE_LINE_WIDTH,
     );
     return Math.max(measureWidestSegment(text, cells, 'character'), japaneseWidth) + cellPadding;
   });
-  if (sumNumbers(byCharacter) <= tableWidth)
-    return interpolateWidths(byCharacter, byPhrase, tableWidth);
+  if (sumNumbers(characterWidths) <= tableWidth)
+    return interpolateWidths(characterWidths, phraseWidths, tableWidth);
   return null;
 }

@@ -29,3 +29,7 @@ export function useMissingPoints(questId: number): PointSummary[] {
     useShallow((state) => listMissingPoints(POINTS, state.progressByPointId, questId)),
   );
 }
+
+export function useIsWeak(pointId: string): boolean {
+  return useProgress((state) => state.progressByPointId[pointId]?.weak ?? false);
+}

@@ -1,6 +1,6 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { PAGE_MARGIN, TAB_BAR_HEIGHT } from '@/constants/spacing';
+
+import { useBottomInset } from './useBottomInset';
 
 export interface TabInsets {
   /** Distance from the bottom of the window to the floating tab bar. */
@@ -10,6 +10,6 @@ export interface TabInsets {
 }
 
 export function useTabInsets(): TabInsets {
-  const barOffset = Math.max(useSafeAreaInsets().bottom, 12);
+  const barOffset = useBottomInset();
   return { barOffset, contentPadding: barOffset + TAB_BAR_HEIGHT + PAGE_MARGIN };
 }

@@ -41,7 +41,7 @@ export interface Reminder {
 }
 
 export interface Haptics {
-  signalGrade(isCorrect: boolean): void;
+  signalGrade(): void;
 }
 
 export interface Display {

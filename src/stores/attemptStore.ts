@@ -121,7 +121,7 @@ export function createAttemptStore(stores: AppStores, plan: AttemptPlan): StoreA
       if (run === get().run || !record) return;
 
       set({ run, gradedMode: get().mode });
-      haptics.signalGrade(record.correctFinal);
+      haptics.signalGrade();
       get().saveCheckpoint();
       writeQueue.enqueueWrite((database) => saveAnswer(database, attemptId, record));
     },

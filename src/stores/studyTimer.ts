@@ -10,14 +10,20 @@ export function createStudyTimer(clock: Clock): StudyTimer {
   let elapsedMs = 0;
   let lastReadingMs: number | null = null;
 
-  function setRunning(isRunning: boolean): void {
+  function accumulateElapsedTime(): void {
+    if (lastReadingMs === null) return;
     const readingMs = clock.getMonotonicMs();
-    if (lastReadingMs !== null) elapsedMs += readingMs - lastReadingMs;
-    lastReadingMs = isRunning ? readingMs : null;
+    elapsedMs += readingMs - lastReadingMs;
+    lastReadingMs = readingMs;
+  }
+
+  function setRunning(isRunning: boolean): void {
+    accumulateElapsedTime();
+    lastReadingMs = isRunning ? clock.getMonotonicMs() : null;
   }
 
   function takeElapsedSeconds(): number {
-    setRunning(lastReadingMs !== null);
+    accumulateElapsedTime();
     const seconds = Math.floor(elapsedMs / 1000);
     elapsedMs -= seconds * 1000;
     return seconds;

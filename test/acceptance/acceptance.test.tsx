@@ -203,6 +203,11 @@ it('12. Interval validation: 3/2/7 cannot be saved and shows the message', async
   await pressControl('2回目の間隔を短くする');
   await pressControl('保存');
 
+  expect(screen.getAllByText(/^\d+日後$/).map(({ props }) => props.children)).toEqual([
+    '3日後',
+    '2日後',
+    '7日後',
+  ]);
   expect(screen.getByText('前の回より長い間隔にしてください')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '保存' })).toBeDisabled();
   expect(device.file.query('SELECT intervals FROM settings')).toEqual([{ intervals: '[1,3,7]' }]);

@@ -148,6 +148,8 @@ it('highlights a whole paragraph through its accessibility action', async () => 
 
 it('clears a paragraph through its accessibility action', async () => {
   await launchWithStoredHighlight(0, '-고 싶다');
+  expect(getHighlightedText()).toBe('-고 싶다');
+
   await performAccessibilityAction('clearHighlight');
   expect(getHighlightedText()).toBe('');
 });

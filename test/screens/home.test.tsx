@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FakeDevice } from '../support/fakeDevice';
 import {
+  advanceDays,
   advanceTime,
   getRowName,
   launchApp,
@@ -56,6 +57,11 @@ describe('after midnight', () => {
     await launchBeforeMidnight();
     await advanceTime(11 * MINUTE_MS);
     expectNextDay();
+  });
+
+  it('ends the streak on return after a whole day without study', async () => {
+    await advanceDays(await launchBeforeMidnight(), 2);
+    expect(screen.getByText('今日が1日目')).toBeOnTheScreen();
   });
 
   it('refreshes the badge, streak and minutes on return from the background', async () => {

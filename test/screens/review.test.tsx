@@ -3,6 +3,9 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   answerQuestions,
+  chooseCorrect,
+  getRowName,
+  pressTwice,
   launchApp,
   openTab,
   pressControl,
@@ -22,8 +25,8 @@ it('lists due points oldest first, with their stage and age', async () => {
     .getAllByRole('button', { name: /^No\./ })
     .map((row) => row.props.accessibilityLabel);
   expect(labels).toEqual([
-    expect.stringMatching(/^No\.1 .*復習3回目、2日前から$/),
-    expect.stringMatching(/^No\.2 .*復習2回目、1日前から$/),
+    expect.stringMatching(/^No\.1 .*復習3回目、2日遅れ$/),
+    expect.stringMatching(/^No\.2 .*復習2回目、1日遅れ$/),
     expect.stringMatching(/^No\.3 .*復習1回目、今日$/),
   ]);
 });
@@ -39,6 +42,28 @@ it('runs the due points in order', async () => {
   await answerQuestions(5);
   await pressControl('つぎの復習へ（残り1件）');
   expect(screen.getByTestId(/^question-ayo_eoyo/)).toBeOnTheScreen();
+});
+
+it('counts a review that is closed after its fifth answer', async () => {
+  await launchReview(1);
+  await pressControl('順番に復習する');
+  await answerQuestions(4);
+  await chooseCorrect();
+  await pressControl('閉じる');
+  expect(screen.getByText('축하해요! 習得しました')).toBeOnTheScreen();
+});
+
+it('advances one stage when Finish is pressed twice', async () => {
+  const device = await launchReview(3);
+  await pressControl(getRowName('banmal'));
+  await answerQuestions(4);
+  await chooseCorrect();
+  pressTwice(screen.getByRole('button', { name: '結果を見る' }));
+  await advanceTime();
+  const rows = device.file.query(
+    "SELECT review_stage FROM point_progress WHERE point_id = 'banmal'",
+  );
+  expect(rows).toEqual([{ review_stage: 1 }]);
 });
 
 it('keeps the point due, with its time and answers, when the app is killed at question 4', async () => {

@@ -56,6 +56,8 @@ describe('intervals', () => {
     const device = await launchSettings();
     await pressControl('3回目の間隔を長くする');
     await pressControl('保存');
+    expect(device.file.query('SELECT intervals FROM settings')).toEqual([{ intervals: '[1,3,8]' }]);
+
     await pressControl('初期値に戻す');
     expect(device.file.query('SELECT intervals FROM settings')).toEqual([{ intervals: '[1,3,7]' }]);
   });

@@ -95,9 +95,9 @@ describe('input mode', () => {
   });
 
   it.each([
-    ['보고싶어요', '分かち書き（スペース）を見直してみよう'],
-    ['보고 십어요', '3文字目のパッチムを見直してみよう'],
-    ['ポゴシポヨ', 'ハングルで入力してみよう'],
+    ['보고싶어요', '分かち書き（スペース）を見直しましょう'],
+    ['보고 십어요', '3文字目のパッチムを見直しましょう'],
+    ['ポゴシポヨ', 'ハングルで入力しましょう'],
   ])('answers %s with the hint %s', async (input, expectedHint) => {
     await launchSolve('入力');
     await submitText(input);
@@ -132,7 +132,7 @@ describe('input mode', () => {
     expect(screen.getByLabelText('答え').props.defaultValue).toBe('보고 있어요');
   });
 
-  it('grades text whose last syllable is still composing', async () => {
+  it('grades the latest text that the input method reported when Return is pressed', async () => {
     await launchSolve('入力');
     const field = screen.getByLabelText('答え');
     fireEvent.changeText(field, '보고 싶엉');

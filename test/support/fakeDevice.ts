@@ -10,7 +10,7 @@ import { createFakeReminder } from '../../dev/standIns/fakeReminder';
 import { addWriteFaults } from '../../dev/standIns/faultyDatabase';
 
 /** A Monday, 08:30 in Japan and still the 10th in UTC. */
-export const START_TIME = '2027-01-11T08:30:00+09:00';
+const START_TIME = '2027-01-11T08:30:00+09:00';
 
 /** A linear congruential generator, so that shuffles repeat from run to run. */
 export function createSeededRandom(seed = 1): () => number {

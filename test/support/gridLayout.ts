@@ -1,11 +1,11 @@
-import type { Point, Rectangle } from '@/domain/hitTest';
+import type { Coordinates, Rectangle } from '@/domain/hitTest';
 
 const CELL_SIZE = 20;
 /** Not at the window's origin, so that a test fails if a gesture's point is not translated. */
 const ORIGIN = { x: 32, y: -500 };
 
 /** Returns the center of the character at `offset`, relative to its field. */
-export function getCharacterPoint(offset: number): Point {
+export function getCharacterPoint(offset: number): Coordinates {
   return { x: CELL_SIZE / 2, y: (offset + 0.5) * CELL_SIZE };
 }
 

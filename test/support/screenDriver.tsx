@@ -30,8 +30,8 @@ export async function renderApp(device: FakeDevice) {
 }
 
 /** Without a `sample`, starts as a fresh install. */
-export async function launchApp(sample?: Sample, time?: string) {
-  const device = await FakeDevice.create(sample, time);
+export async function launchApp(sample?: Sample) {
+  const device = await FakeDevice.create(sample);
   await renderApp(device);
   return device;
 }

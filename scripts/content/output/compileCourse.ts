@@ -1,6 +1,6 @@
 import type { CourseIndex, Lesson, Quest, QuestBody } from '@/content/types';
+import { getQuestOrderRange } from '@/domain/quest';
 
-import { POINTS_PER_QUEST } from '../courseShape';
 import { parseLessonText } from '../markup/lessonText';
 import { parseRichText } from '../markup/richText';
 import { parseQuestPrompt } from '../sources/questPrompt';
@@ -60,7 +60,7 @@ function compileQuestBody(source: QuestSource): QuestBody {
 
 /** A quest has the level of the last point of its block. */
 function compileQuestSummary(id: number, syllabus: SyllabusPoint[]): Quest {
-  const afterOrder = id * POINTS_PER_QUEST;
+  const afterOrder = getQuestOrderRange(id).lastOrder;
   const lastPoint = syllabus.find(({ order }) => order === afterOrder);
   if (!lastPoint) throw new Error(`quest ${id} requires a syllabus point with order ${afterOrder}`);
   return { id, afterOrder, level: lastPoint.level };

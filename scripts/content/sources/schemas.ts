@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { SPEECH_REGISTERS } from '@/content/types';
+
 import { QUEST_COUNT } from '../courseShape';
 
 // The schemas check structure only. Counts and formats belong to the validation rules, because a
@@ -28,7 +30,7 @@ const questionSchema = z.strictObject({
 
 export const lessonSchema = z.strictObject({
   id: textSchema,
-  speechRegister: z.enum(['spoken', 'written', 'both']),
+  speechRegister: z.enum(SPEECH_REGISTERS),
   explanation: textSchema,
   usage: textSchema,
   examples: z.array(exampleSchema),

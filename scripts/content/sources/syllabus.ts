@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import type { PointSummary } from '@/content/types';
+import { getQuestIdForOrder } from '@/domain/quest';
 import { LEVELS } from '@/domain/types';
 
-import { POINTS_PER_QUEST } from '../courseShape';
 import { SYLLABUS_PATH } from '../paths';
 
 export interface SyllabusPoint extends PointSummary {
@@ -56,5 +56,5 @@ export function getPoint(syllabus: SyllabusPoint[], pointId: string): SyllabusPo
 
 /** Returns the block of points that the quest with `questId` tests. */
 export function listQuestPoints(syllabus: SyllabusPoint[], questId: number): SyllabusPoint[] {
-  return syllabus.filter(({ order }) => Math.ceil(order / POINTS_PER_QUEST) === questId);
+  return syllabus.filter(({ order }) => getQuestIdForOrder(order) === questId);
 }

@@ -1,10 +1,6 @@
-import {
-  POINT_COUNT,
-  QUEST_COUNT,
-  QUESTIONS_PER_LESSON,
-  QUESTIONS_PER_SCENE,
-  SCENES_PER_QUEST,
-} from '../courseShape';
+import { QUESTIONS_PER_LESSON } from '@/content/types';
+
+import { POINT_COUNT, QUEST_COUNT, QUESTIONS_PER_SCENE, SCENES_PER_QUEST } from '../courseShape';
 import { attachField, attachFile, type Issue } from '../issues';
 import { POINTS_DIRECTORY, QUESTS_DIRECTORY } from '../paths';
 import { checkCount } from './fieldChecks';

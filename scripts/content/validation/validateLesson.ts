@@ -1,6 +1,7 @@
+import { QUESTIONS_PER_LESSON } from '@/content/types';
 import { listCorrectAnswers } from '@/domain/grading';
 
-import { EXAMPLES_PER_LESSON, QUESTIONS_PER_LESSON } from '../courseShape';
+import { EXAMPLES_PER_LESSON } from '../courseShape';
 import { attachField, nestIssues, type FieldIssue } from '../issues';
 import type { ValidationContext } from './context';
 import {

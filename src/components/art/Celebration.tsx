@@ -39,7 +39,7 @@ export function Celebration({ children }: { children: ReactNode }): ReactElement
   const { gold } = useTheme().colors;
   const progress = useTimedValue(1, DURATION_MS.long, 0);
   return (
-    <View testID="celebration" style={styles.stage}>
+    <View testID="celebration" style={styles.container}>
       <Svg width={GLOW_SIZE} height={GLOW_SIZE} viewBox="0 0 2 2" style={styles.glow}>
         <Defs>
           <RadialGradient id="glow">
@@ -61,7 +61,7 @@ export function Celebration({ children }: { children: ReactNode }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  stage: { width: 288, height: 232, alignItems: 'center', justifyContent: 'center' },
+  container: { width: 288, height: 232, alignItems: 'center', justifyContent: 'center' },
   glow: { position: 'absolute' },
   piece: { position: 'absolute', width: 7, height: 13, borderRadius: 3 },
   mascot: { position: 'absolute', right: 0, bottom: 0 },

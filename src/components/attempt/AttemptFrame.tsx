@@ -3,22 +3,12 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { PAGE_MARGIN } from '@/constants/spacing';
 import type { PointSummary } from '@/content/types';
-import { isResolved } from '@/domain/questionRun';
-import { useAttempt } from '@/hooks/useAttempt';
 
-import { ProgressBar } from '../ProgressBar';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { WeakStarButton } from '../WeakStarButton';
 import { LeaveGuard, type LeaveGuardProps } from './LeaveGuard';
-
-/** Fills as questions are resolved. */
-export function RunProgressBar(): ReactElement {
-  const ratio = useAttempt(
-    ({ run }) => (run.index + Number(isResolved(run.phase))) / run.questions.length,
-  );
-  return <ProgressBar ratio={ratio} />;
-}
+import { RunProgressBar } from './RunProgressBar';
 
 interface AttemptFrameProps {
   title: string;

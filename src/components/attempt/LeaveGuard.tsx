@@ -2,6 +2,8 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { isLastQuestion, isResolved } from '@/domain/questionRun';
+import { useAttemptStore } from '@/hooks/useAttempt';
 import { t } from '@/i18n';
 
 import { Dialog } from '../Dialog';
@@ -12,16 +14,22 @@ export interface LeaveGuardProps {
   onFinishEarly?: () => void;
 }
 
-/** Asks for confirmation before the close button or Android's back leaves an attempt. */
+/**
+ * Asks for confirmation before the close button or Android's back leaves an attempt. Once every
+ * question is resolved, either one finishes the attempt instead, so that it counts.
+ */
 export function LeaveGuard({
   isEnabled = true,
   onFinishEarly,
 }: LeaveGuardProps): ReactElement | null {
   const navigation = useNavigation();
+  const attemptStore = useAttemptStore();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isEnabled, ({ data }) => {
+    const { run, finishAttempt } = attemptStore.getState();
     Keyboard.dismiss();
-    setPendingAction(data.action);
+    if (isLastQuestion(run) && isResolved(run.phase)) finishAttempt();
+    else setPendingAction(data.action);
   });
   if (!pendingAction) return null;
 

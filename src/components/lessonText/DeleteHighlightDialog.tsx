@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 
 import { Dialog } from '../Dialog';
 import { Text } from '../Text';
-import { useField } from './fieldContext';
+import { useLessonField } from './fieldContext';
 
 interface DeleteHighlightDialogProps {
   range: TextRange;
@@ -20,7 +20,7 @@ export function DeleteHighlightDialog({
 }: DeleteHighlightDialogProps): ReactElement {
   const styles = useStyles();
   const { highlightStore } = useStores();
-  const { target, lessonText } = useField();
+  const { target, lessonText } = useLessonField();
 
   function deleteHighlight(): void {
     highlightStore.getState().clearHighlight(target, range);

@@ -12,7 +12,7 @@ import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { Block } from './Block';
 import { createCharacterLocator } from './characterLocator';
-import { FieldContext, type Field, type TraceState } from './fieldContext';
+import { LessonFieldContext, type LessonFieldState, type TraceState } from './fieldContext';
 import { Highlighter } from './Highlighter';
 
 /** `readOnly` also withholds the screen-reader actions that `off` keeps. */
@@ -31,7 +31,7 @@ interface FieldCardProps {
 export const FieldCard = memo(function FieldCard(props: FieldCardProps): ReactElement {
   const { lesson, field, blockCount, highlighterMode } = props;
   const isReadOnly = highlighterMode === 'readOnly';
-  const fieldContext = useMemo<Field>(
+  const fieldContext = useMemo<LessonFieldState>(
     () => ({
       target: { pointId: lesson.pointId, field },
       lessonText: lesson[field],
@@ -50,13 +50,13 @@ export const FieldCard = memo(function FieldCard(props: FieldCardProps): ReactEl
           {t(`read.${field}`)}
         </Text>
       </View>
-      <FieldContext value={fieldContext}>
+      <LessonFieldContext value={fieldContext}>
         <Highlighter isEnabled={highlighterMode === 'on'}>
           {lesson[field].blocks.slice(0, blockCount).map((block, index) => (
             <Block key={index} block={block} />
           ))}
         </Highlighter>
-      </FieldContext>
+      </LessonFieldContext>
     </Card>
   );
 });

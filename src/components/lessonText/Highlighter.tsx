@@ -10,7 +10,7 @@ import { useStores } from '@/hooks/useStores';
 import { filterHighlights } from '@/stores/highlightStore';
 
 import { DeleteHighlightDialog } from './DeleteHighlightDialog';
-import { StoredRangesContext, useField } from './fieldContext';
+import { StoredRangesContext, useLessonField } from './fieldContext';
 import { createHighlighterGesture } from './highlighterGesture';
 
 /** How far outside a highlighted character a tap still selects it, in dp. */
@@ -24,7 +24,7 @@ interface HighlighterProps {
 /** Draws the field's highlights over `children` and, when enabled, edits them by touch. */
 export function Highlighter({ isEnabled, children }: HighlighterProps): ReactElement {
   const { highlightStore } = useStores();
-  const { target, lessonText, locator, traceStore } = useField();
+  const { target, lessonText, locator, traceStore } = useLessonField();
   const [selectedRange, setSelectedRange] = useState<TextRange | null>(null);
   const highlights = useStore(
     highlightStore,
@@ -43,8 +43,8 @@ export function Highlighter({ isEnabled, children }: HighlighterProps): ReactEle
         createFinder: locator.createFinder,
         onTrace: (tracedRange) => traceStore.setState({ tracedRange }),
         onCommit: (range) => highlightStore.getState().addHighlight(target, range),
-        onTap(point) {
-          const hit = locator.createFinder()(point);
+        onTap(position) {
+          const hit = locator.createFinder()(position);
           if (!hit || hit.distance > TAP_MARGIN) return;
           setSelectedRange(storedRanges.find((range) => containsOffset(range, hit.offset)) ?? null);
         },

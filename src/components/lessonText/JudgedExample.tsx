@@ -7,7 +7,7 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
 import { Icon } from '../Icon';
-import { useField } from './fieldContext';
+import { useLessonField } from './fieldContext';
 import { TextRun } from './TextRun';
 
 /** A Japanese translation or remark in parentheses, after the end of a Korean sentence. */
@@ -21,7 +21,7 @@ interface JudgedExampleProps {
 /** One half of a ×/○ pair: the mark, the Korean sentence, and its gloss on a line below. */
 export function JudgedExample({ range, kind }: JudgedExampleProps): ReactElement {
   const styles = useStyles();
-  const { text } = useField().lessonText;
+  const { text } = useLessonField().lessonText;
   const sentenceEndIndex = text.slice(range.start, range.end).search(TRAILING_GLOSS);
   const glossStart = sentenceEndIndex === -1 ? range.end : range.start + sentenceEndIndex + 1;
   return (

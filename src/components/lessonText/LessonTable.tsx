@@ -8,7 +8,7 @@ import type { TextRange } from '@/domain/types';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-import { useField } from './fieldContext';
+import { useLessonField } from './fieldContext';
 import { TextRun } from './TextRun';
 
 const CELL_PADDING = 5;
@@ -25,7 +25,7 @@ function getCellPreset(rowIndex: number, columnIndex: number): TextPresetName {
 export function LessonTable({ rows }: { rows: TextRange[][] }): ReactElement {
   const styles = useStyles();
   const { windowWidth, fontScale } = useTheme();
-  const { text } = useField().lessonText;
+  const { text } = useLessonField().lessonText;
   const emSize = TEXT_PRESETS.tableCell.fontSize * fontScale;
   const tableWidth = (windowWidth - TABLE_INSET) / emSize;
   const cellPadding = (2 * CELL_PADDING) / emSize;

@@ -8,7 +8,7 @@ import type { TextRange } from '@/domain/types';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { Text } from '../Text';
-import { useField } from './fieldContext';
+import { useLessonField } from './fieldContext';
 
 /** A plain space at the edge of a `Text` has no width. */
 const NO_BREAK_SPACE = '\u00A0';
@@ -26,7 +26,7 @@ interface SegmentProps {
 /** Characters that stay on one line, unless together they are wider than the line. */
 export const Segment = memo(function Segment(props: SegmentProps): ReactElement {
   const { range, preset, color, strokes } = props;
-  const { target, lessonText, locator } = useField();
+  const { target, lessonText, locator } = useLessonField();
   const styles = useStyles();
 
   function renderCharacter(offset: number): ReactElement {

@@ -17,7 +17,7 @@ import type { TextRange } from '@/domain/types';
 import { useStores } from '@/hooks/useStores';
 import { t } from '@/i18n';
 
-import { useField, useStoredRanges } from './fieldContext';
+import { useLessonField, useStoredRanges } from './fieldContext';
 import { LINE_GAP, Segment } from './Segment';
 
 interface TextRunProps {
@@ -39,7 +39,7 @@ const HIGHLIGHTED_HINT = t('highlighter.highlighted');
 function useStrokes(range: TextRange): TextRange[] {
   const storedRanges = useStoredRanges();
   const tracedPart = useStore(
-    useField().traceStore,
+    useLessonField().traceStore,
     useShallow(({ tracedRange }) =>
       tracedRange ? clipRanges([tracedRange], range)[0] : undefined,
     ),
@@ -58,7 +58,7 @@ export function TextRun({
   style,
 }: TextRunProps): ReactElement {
   const { highlightStore } = useStores();
-  const { target, lessonText, locator, isReadOnly } = useField();
+  const { target, lessonText, locator, isReadOnly } = useLessonField();
   const strokes = useStrokes(range);
   const { start, end } = range;
   const segments = useMemo(

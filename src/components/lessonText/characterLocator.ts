@@ -1,12 +1,14 @@
-import { findNearest, type Point, type Rectangle } from '@/domain/hitTest';
+import { findNearest, type Coordinates, type Rectangle } from '@/domain/hitTest';
 import type { TextRange } from '@/domain/types';
 
 interface Measurable {
   getBoundingClientRect(): Rectangle;
 }
 
-/** Returns the character nearest to `point`, which is relative to the container. */
-export type CharacterFinder = (point: Point) => { offset: number; distance: number } | undefined;
+/** Returns the character nearest to `position`, which is relative to the container. */
+export type CharacterFinder = (
+  position: Coordinates,
+) => { offset: number; distance: number } | undefined;
 
 /**
  * Finds characters by position. React Native has no hit test for text, so each character is a
@@ -36,13 +38,13 @@ export function createCharacterLocator(): CharacterLocator {
     }
 
     return ({ x, y }) => {
-      const windowPoint = { x: origin.left + x, y: origin.top + y };
-      const run = findNearest(runsByStart.values(), windowPoint, measureElement)?.item;
+      const windowPosition = { x: origin.left + x, y: origin.top + y };
+      const run = findNearest(runsByStart.values(), windowPosition, measureElement)?.item;
       if (!run) return undefined;
       const characters = charactersByOffset.slice(run.range.start, run.range.end);
       const hit = findNearest(
         characters.filter((entry) => entry !== undefined),
-        windowPoint,
+        windowPosition,
         measureElement,
       );
       return hit && { offset: hit.item.offset, distance: hit.distance };

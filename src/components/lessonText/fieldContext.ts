@@ -12,7 +12,7 @@ export interface TraceState {
 }
 
 /** What every run of text in one field (解説 or 使い方) shares. Constant while the field is mounted. */
-export interface Field {
+export interface LessonFieldState {
   target: HighlightTarget;
   lessonText: LessonText;
   locator: CharacterLocator;
@@ -21,7 +21,8 @@ export interface Field {
   isReadOnly: boolean;
 }
 
-export const [FieldContext, useField] = createRequiredContext<Field>('FieldContext');
+export const [LessonFieldContext, useLessonField] =
+  createRequiredContext<LessonFieldState>('LessonFieldContext');
 
 /** Where the field's stored highlights are drawn. */
 export const [StoredRangesContext, useStoredRanges] =

@@ -1,6 +1,6 @@
 import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 
-import type { Point } from '@/domain/hitTest';
+import type { Coordinates } from '@/domain/hitTest';
 import type { TextRange } from '@/domain/types';
 
 import type { CharacterFinder } from './characterLocator';
@@ -9,7 +9,7 @@ const HORIZONTAL_ACTIVATION_DISTANCE = 6;
 const SCROLL_DISTANCE = 10;
 const LONG_PRESS_MS = 300;
 
-/** Points are relative to the view that the gesture is attached to. */
+/** Positions are relative to the view that the gesture is attached to. */
 interface HighlighterGestureOptions {
   testId: string;
   isEnabled: boolean;
@@ -17,13 +17,13 @@ interface HighlighterGestureOptions {
   /** Receives the range under the finger, and null when the drag ends or is cancelled. */
   onTrace: (range: TextRange | null) => void;
   onCommit: (range: TextRange) => void;
-  onTap: (point: Point) => void;
+  onTap: (position: Coordinates) => void;
 }
 
 interface Tracer {
-  setAnchor(point: Point): void;
-  extendTrace(point: Point): void;
-  endTrace(point: Point, isSuccess: boolean): void;
+  setAnchor(position: Coordinates): void;
+  extendTrace(position: Coordinates): void;
+  endTrace(position: Coordinates, isSuccess: boolean): void;
 }
 
 /**
@@ -35,13 +35,13 @@ function createTracer({ createFinder, onTrace, onCommit }: HighlighterGestureOpt
   let anchorOffset: number | undefined;
   let tracedRange: TextRange | null = null;
   return {
-    setAnchor(point) {
+    setAnchor(position) {
       findCharacter = createFinder();
-      anchorOffset = findCharacter(point)?.offset;
+      anchorOffset = findCharacter(position)?.offset;
     },
 
-    extendTrace(point) {
-      const offset = findCharacter?.(point)?.offset;
+    extendTrace(position) {
+      const offset = findCharacter?.(position)?.offset;
       if (anchorOffset === undefined || offset === undefined) return;
       const start = Math.min(anchorOffset, offset);
       const end = Math.max(anchorOffset, offset) + 1;
@@ -50,7 +50,7 @@ function createTracer({ createFinder, onTrace, onCommit }: HighlighterGestureOpt
       onTrace(tracedRange);
     },
 
-    endTrace(_point, isSuccess) {
+    endTrace(_position, isSuccess) {
       if (isSuccess && tracedRange) onCommit(tracedRange);
       tracedRange = null;
       onTrace(null);
@@ -90,8 +90,8 @@ export function createHighlighterGesture(options: HighlighterGestureOptions): Co
       .maxDuration(LONG_PRESS_MS)
       .maxDistance(SCROLL_DISTANCE)
       .runOnJS(true)
-      .onEnd((point, isSuccess) => {
-        if (isSuccess) onTap(point);
+      .onEnd((position, isSuccess) => {
+        if (isSuccess) onTap(position);
       }),
   );
 }

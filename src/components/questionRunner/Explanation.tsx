@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useClip } from '@/hooks/useClip';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { t } from '@/i18n';
 import type { RunnerQuestion } from '@/stores/attemptPlan';
 
 import { CourseText } from '../CourseText';
-import { IconButton } from '../IconButton';
 import { LinkButton } from '../LinkButton';
 
 /** A question's explanation, and the link to its point's Read text. */
@@ -22,19 +20,5 @@ export function Explanation({ question }: { question: RunnerQuestion }): ReactEl
         onPress={() => navigation.navigate('PointReference', { pointId: question.pointId })}
       />
     </View>
-  );
-}
-
-export function QuestionAudioButton({ clipId }: { clipId: string }): ReactElement {
-  const { isPlaying, play } = useClip(clipId);
-  return (
-    <IconButton
-      label={t('feedback.play')}
-      aria-selected={isPlaying}
-      icon="volume-high"
-      color={isPlaying ? 'onPrimary' : 'primaryText'}
-      background={isPlaying ? 'primary' : 'surfaceMuted'}
-      onPress={() => play()}
-    />
   );
 }

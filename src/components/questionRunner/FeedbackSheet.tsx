@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '@/constants/colors';
 import { DURATION_MS } from '@/constants/motion';
 import { CARD_GAP, PAGE_MARGIN, RADIUS } from '@/constants/spacing';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { useTimedValue } from '@/hooks/useTimedValue';
 
@@ -33,7 +33,7 @@ export function FeedbackSheet(props: FeedbackSheetProps): ReactElement {
   const { pose, title, titleColor, message, accessory, actions, children } = props;
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, CARD_GAP);
+  const paddingBottom = useBottomInset();
   const offset = useTimedValue(0, DURATION_MS.medium, SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 

@@ -2,9 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/spacing';
-import { BLANK, type DialogueLine } from '@/content/types';
+import { BLANK, LEARNER_SPEAKER, type DialogueLine } from '@/content/types';
 import { createStylesHook } from '@/hooks/useTheme';
-import { t } from '@/i18n';
 import { isQuestQuestion, type RunnerQuestion } from '@/stores/attemptPlan';
 
 import { CourseText } from '../CourseText';
@@ -19,7 +18,7 @@ function SpeechBubble({
   answer: string | null;
 }): ReactElement {
   const styles = useStyles();
-  const isLearner = line.speaker === t('quest.learner');
+  const isLearner = line.speaker === LEARNER_SPEAKER;
   const hasBlank = line.text.includes(BLANK);
   return (
     <View style={isLearner ? styles.learnerLine : styles.partnerLine}>

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { isResolved } from '@/domain/questionRun';
 import { useAttempt } from '@/hooks/useAttempt';
 
-import { TapShield } from '../TapShield';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { QuestionPage } from './QuestionPage';
 import { ResolvedFeedback } from './ResolvedFeedback';
 import { WrongFeedback } from './WrongFeedback';
@@ -17,7 +17,7 @@ export function QuestionRunner(): ReactElement {
       <QuestionPage />
       {phase === 'wrong' && <WrongFeedback />}
       {isResolved(phase) && <ResolvedFeedback />}
-      <TapShield key={phase} />
+      <DoubleTapGuard key={phase} />
     </Fragment>
   );
 }

@@ -6,8 +6,9 @@ import { t } from '@/i18n';
 import { isQuestQuestion } from '@/stores/attemptPlan';
 
 import { Button } from '../Button';
-import { Explanation, QuestionAudioButton } from './Explanation';
+import { Explanation } from './Explanation';
 import { FeedbackSheet } from './FeedbackSheet';
+import { QuestionAudioButton } from './QuestionAudioButton';
 
 /** Shown once the answer is correct or revealed. */
 export function ResolvedFeedback(): ReactElement {

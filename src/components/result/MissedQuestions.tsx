@@ -8,12 +8,13 @@ import { t } from '@/i18n';
 import { isQuestQuestion, type RunnerQuestion } from '@/stores/attemptPlan';
 
 import { RowsCard } from '../Card';
-import { SectionTitle } from '../Headline';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
-import { Explanation, QuestionAudioButton } from '../questionRunner/Explanation';
+import { Explanation } from '../questionRunner/Explanation';
 import { GradeIcon } from '../questionRunner/GradeIcon';
+import { QuestionAudioButton } from '../questionRunner/QuestionAudioButton';
 import { QuestionPrompt } from '../questionRunner/QuestionPrompt';
+import { SectionTitle } from '../SectionTitle';
 import { Text } from '../Text';
 
 interface MissedQuestionProps {

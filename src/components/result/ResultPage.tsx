@@ -10,10 +10,10 @@ import { formatDuration } from '@/i18n/format';
 import { Mascot } from '../art/Art';
 import { PopIn } from '../art/PopIn';
 import { Button, type ButtonProps } from '../Button';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Headline } from '../Headline';
 import { Screen, ScreenBody, ScreenFooter } from '../Screen';
 import { StatsCard, type Stat } from '../StatsCard';
-import { TapShield } from '../TapShield';
 import { MissedQuestions } from './MissedQuestions';
 
 interface ResultPageProps {
@@ -69,7 +69,7 @@ export function ResultPage(props: ResultPageProps): ReactElement {
           <Button key={action.label} variant={index === 0 ? 'primary' : 'secondary'} {...action} />
         ))}
       </ScreenFooter>
-      <TapShield />
+      <DoubleTapGuard />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PointSummary } from '@/content/types';
-import { useProgress } from '@/hooks/useStores';
+import { useIsWeak } from '@/hooks/useCourseProgress';
 import { t } from '@/i18n';
 
 import { Card } from '../Card';
@@ -10,7 +10,7 @@ import { Text } from '../Text';
 import { WeakStarButton } from '../WeakStarButton';
 
 export function WeakOfferCard({ point }: { point: PointSummary }): ReactElement {
-  const isWeak = useProgress((state) => state.progressByPointId[point.id]?.weak ?? false);
+  const isWeak = useIsWeak(point.id);
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SectionTitle } from '@/components/Headline';
 import { Logo } from '@/components/Logo';
 import { Screen, ScreenBody } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import { LEVELS } from '@/domain/types';
 import { useStores } from '@/hooks/useStores';

@@ -8,7 +8,7 @@ import { GoldStar } from '@/components/GoldStar';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { applyOpacity, LEVEL_TINTS } from '@/constants/colors';
+import { applyOpacity, LEVEL_TINT_OPACITY, LEVEL_TINTS } from '@/constants/colors';
 import { RADIUS } from '@/constants/spacing';
 import { POINTS } from '@/content/course';
 import { summarizeLevel } from '@/domain/courseProgress';
@@ -46,7 +46,7 @@ export function LevelCard({ level, isSelected, onPress }: LevelCardProps): React
       style={[useCardStyles().card, styles.card]}
     >
       <LinearGradient
-        colors={[applyOpacity(tint, 0.2), applyOpacity(tint, 0)]}
+        colors={[applyOpacity(tint, LEVEL_TINT_OPACITY), applyOpacity(tint, 0)]}
         locations={[0, 0.65]}
         style={styles.gradient}
       />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { RowsCard } from '@/components/Card';
-import { SectionTitle } from '@/components/Headline';
 import { Icon } from '@/components/Icon';
 import { PointRow } from '@/components/PointRow';
+import { SectionTitle } from '@/components/SectionTitle';
 import { getPoint } from '@/content/course';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { t } from '@/i18n';

@@ -12,9 +12,8 @@ import { LessonResult } from './LessonResult';
 import { LessonSteps } from './LessonSteps';
 
 function WeakPracticeResult({ point }: { point: PointSummary }): ReactElement {
-  return (
-    <PointResult point={point} title={t('result.title.weak')} actions={[useTabAction('Weak')]} />
-  );
+  const weakListAction = useTabAction('Weak');
+  return <PointResult point={point} title={t('result.title.weak')} actions={[weakListAction]} />;
 }
 
 export function LessonScreen({ route }: RootScreenProps<'Lesson'>): ReactElement {

@@ -3,9 +3,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { Mascot } from '@/components/art/Art';
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ScreenBody, ScreenFooter } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { TapShield } from '@/components/TapShield';
 import { Text } from '@/components/Text';
 import { CARD_GAP } from '@/constants/spacing';
 import type { Lesson } from '@/content/types';
@@ -60,7 +60,7 @@ export function ListenStep({
       <ScreenFooter>
         <Button label={t('lesson.toSolve')} trailingIcon="arrow-forward" onPress={onNext} />
       </ScreenFooter>
-      <TapShield />
+      <DoubleTapGuard />
     </>
   );
 }

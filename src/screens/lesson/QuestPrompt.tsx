@@ -20,7 +20,7 @@ export function QuestPrompt({ questId }: { questId: number }): ReactElement {
   const [firstMissingPoint] = missingPoints;
   return (
     <Card style={styles.card}>
-      <Trophy isColored size={52} />
+      <Trophy isColored={!firstMissingPoint} size={52} />
       <View style={styles.texts}>
         <Text preset="secondary" color="textSecondary">
           {t('quest.promptBlock', getQuestOrderRange(questId))}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { LessonArticle } from '@/components/lessonText/LessonArticle';
 import { ScreenFooter } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -40,6 +41,7 @@ export function ReadStep({ lesson, onNext }: { lesson: Lesson; onNext: () => voi
           />
         </View>
       </ScreenFooter>
+      <DoubleTapGuard />
     </>
   );
 }

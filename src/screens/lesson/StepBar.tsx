@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RunProgressBar } from '@/components/attempt/AttemptFrame';
+import { RunProgressBar } from '@/components/attempt/RunProgressBar';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { TAB_ROLE, Touchable } from '@/components/Touchable';

@@ -5,12 +5,13 @@ import { Trophy } from '@/components/art/Art';
 import { Button } from '@/components/Button';
 import { RowsCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { Headline, SectionTitle } from '@/components/Headline';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
+import { Headline } from '@/components/Headline';
 import type { IconName } from '@/components/Icon';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionTitle } from '@/components/SectionTitle';
 import { StatsCard } from '@/components/StatsCard';
-import { TapShield } from '@/components/TapShield';
 import { TileRow } from '@/components/TileRow';
 import { loadQuest } from '@/content/course';
 import { getQuestOrderRange, QUEST_BLOCK_SIZE, QUEST_CLEAR_SCORE } from '@/domain/quest';
@@ -79,7 +80,7 @@ export function QuestIntroScreen({
           />
         )}
       </ScreenFooter>
-      <TapShield />
+      <DoubleTapGuard />
     </Screen>
   );
 }

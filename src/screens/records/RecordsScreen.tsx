@@ -15,16 +15,23 @@ import { t } from '@/i18n';
 import { StudyCalendar } from './StudyCalendar';
 import { TrophyShelf } from './TrophyShelf';
 
+/** From here on the total is shown in whole hours, to fit a third of the card. */
+const MAX_FRACTIONAL_HOURS = 100;
+
 function HabitStats({ studyDays }: { studyDays: readonly StudyDay[] }): ReactElement {
+  const streak = useStreak();
   const minutes = toDisplayMinutes(sumSeconds(studyDays));
   const totalTime =
     minutes < 60
       ? { value: minutes, unit: t('unit.minute') }
-      : { value: (minutes / 60).toFixed(minutes < 6000 ? 1 : 0), unit: t('unit.hour') };
+      : {
+          value: (minutes / 60).toFixed(minutes / 60 < MAX_FRACTIONAL_HOURS ? 1 : 0),
+          unit: t('unit.hour'),
+        };
   return (
     <StatsCard
       stats={[
-        { label: t('records.currentStreak'), value: useStreak(), unit: t('unit.day') },
+        { label: t('records.currentStreak'), value: streak, unit: t('unit.day') },
         { label: t('records.bestStreak'), value: countBestStreak(studyDays), unit: t('unit.day') },
         { label: t('records.totalTime'), ...totalTime },
       ]}

@@ -10,12 +10,13 @@ import { t } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/types';
 
 function DrillResult(): ReactElement {
+  const weakListAction = useTabAction('Weak');
   const { questions, answers } = useAttempt((state) => state.run);
   return (
     <ResultPage
       title={t('result.title.drill')}
       caption={t('result.drillCaption', { n: answers.length, total: questions.length })}
-      actions={[useTabAction('Weak')]}
+      actions={[weakListAction]}
     />
   );
 }

@@ -6,19 +6,17 @@ import { createStylesHook } from '@/hooks/useTheme';
 
 import { Divider } from './Card';
 
-interface CardSliceProps {
+interface CardListRowProps {
   index: number;
   rowCount: number;
   children: ReactNode;
 }
 
 /** One row of a virtualized list. Together the rows look like a single card. */
-export function CardSlice({ index, rowCount, children }: CardSliceProps): ReactElement {
+export function CardListRow({ index, rowCount, children }: CardListRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View
-      style={[styles.slice, index === 0 && styles.first, index === rowCount - 1 && styles.last]}
-    >
+    <View style={[styles.row, index === 0 && styles.first, index === rowCount - 1 && styles.last]}>
       {index > 0 && <Divider />}
       {children}
     </View>
@@ -26,7 +24,7 @@ export function CardSlice({ index, rowCount, children }: CardSliceProps): ReactE
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  slice: { backgroundColor: colors.surface },
+  row: { backgroundColor: colors.surface },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: {
     borderBottomLeftRadius: RADIUS.card,

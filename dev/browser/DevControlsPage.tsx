@@ -9,7 +9,7 @@ const colors = PALETTES.light;
 const GROUPS = [...new Set(DEV_CONTROLS.map((control) => control.group))];
 
 /** The app in a phone-sized frame, with the dev controls beside it. */
-export function Workbench(): ReactElement {
+export function DevControlsPage(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const state = useStore(devState);
 

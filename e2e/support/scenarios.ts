@@ -6,17 +6,17 @@ import type { AppDriver } from './appDriver';
 import { getCharacter, scrollToCharacter, traceCharacters } from './touch';
 import { SAMPLES } from '../../dev/sampleProgress';
 
-/** Called once for each screen or state that a tour reaches. */
+/** Called once for each screen or state that a scenario reaches. */
 export type VisitState = (stateName: string) => Promise<void>;
 
 /** Starts on the first-launch screen and passes through a group of related states. */
-type Tour = (app: AppDriver, visitState: VisitState) => Promise<void>;
+type Scenario = (app: AppDriver, visitState: VisitState) => Promise<void>;
 
 async function scrollToCenter(locator: Locator): Promise<void> {
   await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
-const tourDayOne: Tour = async (app, visitState) => {
+const runDayOneScenario: Scenario = async (app, visitState) => {
   await visitState('first-launch');
   await app.tapButton(/^初級/);
   await visitState('home-day-one');
@@ -32,7 +32,7 @@ const tourDayOne: Tour = async (app, visitState) => {
   await visitState('startup-error');
 };
 
-const tourRead: Tour = async (app, visitState) => {
+const runReadScenario: Scenario = async (app, visitState) => {
   const { page } = app;
   const { usage } = loadLesson('go-sipda');
   await app.loadSample({ ...SAMPLES.threeWeeks, studiedCount: 50 });
@@ -57,7 +57,7 @@ const tourRead: Tour = async (app, visitState) => {
   await visitState('dialog-leave-lesson');
 };
 
-const tourPractice: Tour = async (app, visitState) => {
+const runPracticeScenario: Scenario = async (app, visitState) => {
   await app.loadSample({ ...SAMPLES.threeWeeks, studiedCount: 50 });
   await app.tapButton(/^つぎへ/);
   await app.tapButton('例文を聞く');
@@ -95,7 +95,7 @@ const tourPractice: Tour = async (app, visitState) => {
   await visitState('toast-audio-failed');
 };
 
-const tourReview: Tour = async (app, visitState) => {
+const runReviewScenario: Scenario = async (app, visitState) => {
   await app.loadSample(SAMPLES.threeWeeks);
   await visitState('home');
   await app.scrollToRow(app.getButton(/^まとめクエスト 1/));
@@ -117,7 +117,7 @@ const tourReview: Tour = async (app, visitState) => {
   await visitState('home-course-finished');
 };
 
-const tourWeakAndRecords: Tour = async (app, visitState) => {
+const runWeakAndRecordsScenario: Scenario = async (app, visitState) => {
   await app.loadSample({ ...SAMPLES.threeWeeks, trophyCount: 1 });
   await app.openTab('記録');
   await visitState('records');
@@ -131,7 +131,7 @@ const tourWeakAndRecords: Tour = async (app, visitState) => {
   await visitState('drill-result');
 };
 
-const tourQuest: Tour = async (app, visitState) => {
+const runQuestScenario: Scenario = async (app, visitState) => {
   await app.loadSample(SAMPLES.questAhead);
   await app.scrollToRow(app.getButton(/^まとめクエスト 1/));
   await visitState('home-quest-locked');
@@ -158,7 +158,7 @@ const tourQuest: Tour = async (app, visitState) => {
   await visitState('quest-prompt-locked');
 };
 
-const tourSettings: Tour = async (app, visitState) => {
+const runSettingsScenario: Scenario = async (app, visitState) => {
   await app.loadSample(SAMPLES.threeWeeks);
   await app.openTab('設定');
   await app.tapOption('朝の庭');
@@ -183,13 +183,13 @@ const tourSettings: Tour = async (app, visitState) => {
   await visitState('toast-write-failed');
 };
 
-/** Together the tours reach every screen and state. Screenshots and the layout audit share them. */
-export const TOURS = {
-  'day one': tourDayOne,
-  read: tourRead,
-  practice: tourPractice,
-  review: tourReview,
-  'weak and records': tourWeakAndRecords,
-  quest: tourQuest,
-  settings: tourSettings,
+/** Together the scenarios reach every screen and state. Screenshots and the layout audit share them. */
+export const SCENARIOS = {
+  'day one': runDayOneScenario,
+  read: runReadScenario,
+  practice: runPracticeScenario,
+  review: runReviewScenario,
+  'weak and records': runWeakAndRecordsScenario,
+  quest: runQuestScenario,
+  settings: runSettingsScenario,
 };
