@@ -62,11 +62,21 @@ export const Segment = memo(function Segment(props: SegmentProps): ReactElement 
   );
 }, areSegmentPropsEqual);
 
-/** Compares only the parts of the strokes that this segment draws. */
-function describeStrokes({ range, strokes }: SegmentProps): string {
-  return strokes
-    .map(({ start, end }) => `${Math.max(start, range.start - 1)}-${Math.min(end, range.end + 1)}`)
-    .join();
+/** Ignores where a stroke starts or ends beyond `range`, since the segment does not draw that. */
+function areStrokesEqual(range: TextRange, previous: TextRange[], next: TextRange[]): boolean {
+  const clampOffset = (offset: number): number =>
+    Math.min(Math.max(offset, range.start - 1), range.end + 1);
+  return (
+    previous.length === next.length &&
+    previous.every(({ start, end }, index) => {
+      const stroke = next[index];
+      return (
+        stroke &&
+        clampOffset(start) === clampOffset(stroke.start) &&
+        clampOffset(end) === clampOffset(stroke.end)
+      );
+    })
+  );
 }
 
 function areSegmentPropsEqual(previous: SegmentProps, next: SegmentProps): boolean {
@@ -74,7 +84,7 @@ function areSegmentPropsEqual(previous: SegmentProps, next: SegmentProps): boole
     previous.range === next.range &&
     previous.preset === next.preset &&
     previous.color === next.color &&
-    describeStrokes(previous) === describeStrokes(next)
+    areStrokesEqual(next.range, previous.strokes, next.strokes)
   );
 }
 
