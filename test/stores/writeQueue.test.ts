@@ -1,7 +1,8 @@
-import { createWriteQueue, type Write } from './writeQueue';
+import { createWriteQueue, type Write } from '@/database/writeQueue';
+
 import { addWriteFaults } from '../../dev/standIns/faultyDatabase';
-import { SqliteFile } from '../../test/support/sqliteFile';
-import { flushPromises } from '../../test/support/storeInspection';
+import { SqliteFile } from '../support/sqliteFile';
+import { flushPromises } from '../support/storeInspection';
 
 async function createQueue() {
   const file = await SqliteFile.create();
