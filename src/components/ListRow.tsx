@@ -25,18 +25,25 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactElement {
   const { label, title, subtitle, detail, leading, trailing, action, isExpanded, onPress, style } =
     props;
+  const subtitleText = (
+    <Text preset="secondary" color="textSecondary" style={styles.subtitleText}>
+      {subtitle}
+    </Text>
+  );
   return (
     <View style={[styles.row, action ? styles.withAction : styles.withoutAction, style]}>
       <Touchable label={label} aria-expanded={isExpanded} onPress={onPress} style={styles.target}>
         {leading}
         <View style={styles.texts}>
           <CourseText preset="title" text={title} />
-          <View style={styles.subtitle}>
-            <Text preset="secondary" color="textSecondary" style={styles.subtitleText}>
-              {subtitle}
-            </Text>
-            {detail}
-          </View>
+          {detail ? (
+            <View style={styles.subtitle}>
+              {subtitleText}
+              {detail}
+            </View>
+          ) : (
+            subtitleText
+          )}
         </View>
         {trailing}
       </Touchable>

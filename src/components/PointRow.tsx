@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/spacing';
 import type { PointSummary } from '@/content/types';
@@ -8,6 +7,8 @@ import { t } from '@/i18n';
 
 import { ListRow, type ListRowProps } from './ListRow';
 import { Text } from './Text';
+
+const TILE_SIZE = 40;
 
 interface PointRowProps extends Pick<ListRowProps, 'detail' | 'trailing' | 'action' | 'onPress'> {
   point: PointSummary;
@@ -25,24 +26,20 @@ export function PointRow({ point, statusLabel, ...props }: PointRowProps): React
       title={title}
       subtitle={meaningJa}
       leading={
-        <View style={styles.number}>
-          <Text preset="gridLabelBold" color="primaryText">
-            {order}
-          </Text>
-        </View>
+        <Text preset="gridLabelBold" color="primaryText" isCentered style={styles.number}>
+          {order}
+        </Text>
       }
       {...props}
     />
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, textStyles }) => ({
   number: {
-    minWidth: 40,
-    height: 40,
+    minWidth: TILE_SIZE,
+    paddingVertical: (TILE_SIZE - textStyles.gridLabelBold.lineHeight) / 2,
     borderRadius: RADIUS.tile,
-    alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: colors.surfaceMuted,
   },
 }));

@@ -30,7 +30,12 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: {
+    flex: 1,
+    backgroundColor: colors.background,
+    // The tab navigator toggles `pointerEvents` above this view; inheriting it repaints the page.
+    pointerEvents: 'auto',
+  },
   body: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN, paddingTop: 8 },
   footer: {
     gap: 8,

@@ -13,14 +13,14 @@ export interface Theme {
   windowWidth: number;
   /** True when the text is so large for the window that rows must stack. */
   isLargeText: boolean;
-  textStyles: Record<TextPresetName, TextStyle>;
+  textStyles: Record<TextPresetName, TextStyle & { lineHeight: number }>;
   textColors: Record<ColorName, TextStyle>;
 }
 
-function createTextStyles<Key extends string, Value>(
+function createTextStyles<Key extends string, Value, Style extends TextStyle>(
   source: Record<Key, Value>,
-  toStyle: (value: Value) => TextStyle,
-): Record<Key, TextStyle> {
+  toStyle: (value: Value) => Style,
+): Record<Key, Style> {
   const entries = Object.entries<Value>(source).map(([key, value]) => [key, toStyle(value)]);
   return StyleSheet.create(Object.fromEntries(entries));
 }

@@ -14,7 +14,9 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
 
   return function useStyles(): Styles {
     const theme = useTheme();
-    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(defineStyles(theme));
+    const cachedStyles = stylesByTheme.get(theme);
+    if (cachedStyles) return cachedStyles;
+    const styles = StyleSheet.create(defineStyles(theme));
     stylesByTheme.set(theme, styles);
     return styles;
   };

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { TabListPage } from '@/components/TabPage';
+import { TabListPage } from '@/components/TabListPage';
 import { Text } from '@/components/Text';
 import { POINTS, QUESTS } from '@/content/course';
 import type { PointSummary, Quest } from '@/content/types';
@@ -25,7 +25,7 @@ function listCourseItems(level: Level): CourseItem[] {
   ]);
 }
 
-function getItemType(item: CourseItem): string {
+function getRowType(item: CourseItem): string {
   return 'afterOrder' in item ? 'quest' : 'point';
 }
 
@@ -40,7 +40,7 @@ function HomeContent({ initialLevel }: { initialLevel: Level }): ReactElement {
   return (
     <TabListPage
       items={items}
-      getItemType={getItemType}
+      getRowType={getRowType}
       renderRow={renderCourseItem}
       header={
         <>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { MascotCard } from '@/components/MascotCard';
-import { TabListPage, TabTitle } from '@/components/TabPage';
+import { TabListPage } from '@/components/TabListPage';
+import { TabTitle } from '@/components/TabPage';
 import { useDueReviews } from '@/hooks/useCourseProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { t } from '@/i18n';
