@@ -23,10 +23,6 @@ export function getDateInMonth(month: CalendarMonth, dayOfMonth: number): LocalD
   return `${month}-${String(dayOfMonth).padStart(2, '0')}`;
 }
 
-export function getDayOfMonth(date: LocalDate): number {
-  return Number(date.slice(-2));
-}
-
 /** `firstWeekday` is 0 for a month that starts on a Sunday. */
 export function getMonthShape(month: CalendarMonth): { firstWeekday: number; dayCount: number } {
   const firstDay = parseLocalDate(getDateInMonth(month, 1));

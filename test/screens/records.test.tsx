@@ -37,3 +37,16 @@ it('cannot move past the current month', async () => {
   await launchRecords(3);
   expect(screen.getByRole('button', { name: 'つぎの月' })).toBeDisabled();
 });
+
+it('selects the first day of an earlier month', async () => {
+  await launchRecords(3);
+  await pressControl('前の月');
+  expect(screen.getByText('12月1日（火）')).toBeOnTheScreen();
+});
+
+it('selects today on a return to the current month', async () => {
+  await launchRecords(3);
+  await pressControl('前の月');
+  await pressControl('つぎの月');
+  expect(screen.getByText('1月11日（月）')).toBeOnTheScreen();
+});

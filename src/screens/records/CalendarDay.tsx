@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -9,6 +8,7 @@ import { t } from '@/i18n';
 
 /** Just under one seventh, so that rounding never wraps the seventh day. */
 export const DAY_WIDTH_PERCENT = 14.28;
+const DISC_SIZE = 36;
 
 interface CalendarDayProps {
   dayOfMonth: number;
@@ -30,7 +30,10 @@ export const CalendarDay = memo(function CalendarDay(props: CalendarDayProps): R
       onPress={() => onSelect(dayOfMonth)}
       style={styles.cell}
     >
-      <View
+      <Text
+        preset={isStudied || isSelected ? 'gridLabelBold' : 'gridLabel'}
+        color={isSelected ? 'onPrimary' : unselectedColor}
+        isCentered
         style={[
           styles.disc,
           isStudied && styles.studied,
@@ -38,28 +41,20 @@ export const CalendarDay = memo(function CalendarDay(props: CalendarDayProps): R
           isSelected && styles.selected,
         ]}
       >
-        <Text
-          preset={isStudied || isSelected ? 'gridLabelBold' : 'gridLabel'}
-          color={isSelected ? 'onPrimary' : unselectedColor}
-        >
-          {dayOfMonth}
-        </Text>
-      </View>
+        {dayOfMonth}
+      </Text>
     </Touchable>
   );
 });
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, textStyles }) => ({
   cell: { width: `${DAY_WIDTH_PERCENT}%`, alignItems: 'center' },
   disc: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
+    width: DISC_SIZE,
+    paddingVertical: (DISC_SIZE - textStyles.gridLabel.lineHeight) / 2,
     borderRadius: RADIUS.pill,
-    backgroundColor: 'transparent',
   },
   studied: { backgroundColor: colors.successSurface },
-  today: { borderWidth: 1.5, borderColor: colors.primary },
+  today: { boxShadow: `inset 0 0 0 1.5px ${colors.primary}` },
   selected: { backgroundColor: colors.primary },
 }));

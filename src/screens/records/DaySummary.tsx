@@ -4,19 +4,27 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { RADIUS } from '@/constants/spacing';
 import { toDisplayMinutes } from '@/domain/studyTime';
-import type { StudyDay } from '@/domain/types';
+import type { LocalDate, StudyDay } from '@/domain/types';
 import { createStylesHook } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 
-export function DaySummary({ day }: { day: StudyDay }): ReactElement {
-  const { date, seconds, pointsStudied } = day;
+interface DaySummaryProps {
+  date: LocalDate;
+  /** Undefined for a date without study time. */
+  studyDay: StudyDay | undefined;
+}
+
+export function DaySummary({ date, studyDay }: DaySummaryProps): ReactElement {
   return (
     <View accessible aria-live="polite" style={useStyles().summary}>
       <Text preset="defaultBold">{formatDate(date)}</Text>
-      {seconds > 0 ? (
+      {studyDay ? (
         <Text preset="defaultBold" color="primaryText">
-          {t('records.daySummary', { minutes: toDisplayMinutes(seconds), points: pointsStudied })}
+          {t('records.daySummary', {
+            minutes: toDisplayMinutes(studyDay.seconds),
+            points: studyDay.pointsStudied,
+          })}
         </Text>
       ) : (
         <Text color="textSecondary">{t('records.noStudy')}</Text>

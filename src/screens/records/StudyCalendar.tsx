@@ -1,26 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/constants/spacing';
 import {
   addCalendarMonths,
   getDateInMonth,
-  getDayOfMonth,
   getMonthShape,
   toCalendarMonth,
-  WEEKDAY_INDEXES,
 } from '@/domain/calendarMonth';
-import { getStudyDay } from '@/domain/studyTime';
 import type { LocalDate, StudyDay } from '@/domain/types';
 import { createStylesHook } from '@/hooks/useTheme';
-import { t } from '@/i18n';
-import { formatMonth, getWeekdayName } from '@/i18n/format';
+import { formatMonth } from '@/i18n/format';
 
 import { CalendarDay, DAY_WIDTH_PERCENT } from './CalendarDay';
 import { DaySummary } from './DaySummary';
+import { MonthButton } from './MonthButton';
+import { WeekdayRow } from './WeekdayRow';
 
 const CARD_SIDE_PADDING = 4;
 const MIN_CARD_WIDTH =
@@ -33,65 +30,64 @@ interface StudyCalendarProps {
 
 export function StudyCalendar({ studyDays, today }: StudyCalendarProps): ReactElement {
   const styles = useStyles();
-  const currentMonth = toCalendarMonth(today);
-  const [month, setMonth] = useState(currentMonth);
-  const [selectedDay, setSelectedDay] = useState(getDayOfMonth(today));
+  const [selectedDate, setSelectedDate] = useState(today);
+  const month = toCalendarMonth(selectedDate);
   const { firstWeekday, dayCount } = getMonthShape(month);
   const dates = Array.from({ length: dayCount }, (_, index) => getDateInMonth(month, index + 1));
-  const monthDays = studyDays.filter((day) => day.seconds > 0 && day.date.startsWith(month));
+  const studyDayByDate = useMemo(
+    () => new Map(studyDays.filter((day) => day.seconds > 0).map((day) => [day.date, day])),
+    [studyDays],
+  );
 
-  function changeMonth(monthCount: number): void {
-    const nextMonth = addCalendarMonths(month, monthCount);
-    setMonth(nextMonth);
-    setSelectedDay(nextMonth === currentMonth ? getDayOfMonth(today) : 1);
-  }
+  const changeMonth = useCallback(
+    (monthCount: number) =>
+      setSelectedDate((date) => {
+        const nextMonth = addCalendarMonths(toCalendarMonth(date), monthCount);
+        return nextMonth === toCalendarMonth(today) ? today : getDateInMonth(nextMonth, 1);
+      }),
+    [today],
+  );
+  const selectDay = useCallback(
+    (dayOfMonth: number) =>
+      setSelectedDate((date) => getDateInMonth(toCalendarMonth(date), dayOfMonth)),
+    [],
+  );
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconButton
-          label={t('records.previousMonth')}
-          icon="chevron-back"
-          onPress={() => changeMonth(-1)}
-        />
+        <MonthButton direction="previous" onPress={changeMonth} />
         <Text
           role="heading"
           aria-live="polite"
           testID={`calendar-${month}`}
           preset="title"
           isCentered
-          style={styles.cell}
+          style={styles.title}
         >
           {formatMonth(month)}
         </Text>
-        <IconButton
-          label={t('records.nextMonth')}
-          icon="chevron-forward"
-          disabled={month >= currentMonth}
-          onPress={() => changeMonth(1)}
+        <MonthButton
+          direction="next"
+          isDisabled={month >= toCalendarMonth(today)}
+          onPress={changeMonth}
         />
       </View>
-      <View aria-hidden style={styles.row}>
-        {WEEKDAY_INDEXES.map((index) => (
-          <Text key={index} preset="gridLabel" color="textSecondary" isCentered style={styles.cell}>
-            {getWeekdayName(index)}
-          </Text>
-        ))}
-      </View>
+      <WeekdayRow />
       <View style={styles.grid}>
         <View style={{ width: `${firstWeekday * DAY_WIDTH_PERCENT}%` }} />
         {dates.map((date, index) => (
           <CalendarDay
             key={index}
             dayOfMonth={index + 1}
-            isStudied={monthDays.some((day) => day.date === date)}
+            isStudied={studyDayByDate.has(date)}
             isToday={date === today}
-            isSelected={index + 1 === selectedDay}
-            onSelect={setSelectedDay}
+            isSelected={date === selectedDate}
+            onSelect={selectDay}
           />
         ))}
       </View>
-      <DaySummary day={getStudyDay(monthDays, getDateInMonth(month, selectedDay))} />
+      <DaySummary date={selectedDate} studyDay={studyDayByDate.get(selectedDate)} />
     </Card>
   );
 }
@@ -105,6 +101,6 @@ const useStyles = createStylesHook(({ windowWidth }) => ({
     paddingBottom: 12,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  cell: { flex: 1 },
+  title: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
 }));
