@@ -7,6 +7,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { EmptyTabs } from './EmptyTabs';
+
 /** The benchmark's baseline: the app's libraries and fonts, an empty database, an empty screen. */
 function Baseline(): ReactElement | null {
   const [areFontsLoaded] = useFonts(FONT_SOURCES);
@@ -25,4 +27,4 @@ function Baseline(): ReactElement | null {
   );
 }
 
-registerRootComponent(Baseline);
+registerRootComponent(window.location.search === '?tabs' ? EmptyTabs : Baseline);
