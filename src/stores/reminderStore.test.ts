@@ -97,6 +97,13 @@ describe('while the reminder is on', () => {
     expect(getReminderStatus()).toMatchObject({ isOn: true, times: ['20:00'] });
   });
 
+  it('reverts the time when the old notification cannot be cancelled', async () => {
+    await setReminderTime('07:30');
+    jest.spyOn(stores.device.reminder, 'cancel').mockRejectedValueOnce(new Error('No alarm'));
+    await setReminderTime('21:15');
+    expect(stores.settingsStore.getState().settings.reminderTime).toBe('07:30');
+  });
+
   it('replaces the notification on relaunch', async () => {
     stores = await relaunchStores(stores.device);
     expect([...stores.device.reminder.scheduledTimes]).toEqual([['notification-2', '20:00']]);

@@ -20,11 +20,16 @@ export function createReminderStore(
   const { updateSettings } = settingsStore.getState();
   const getSettings = (): Settings => settingsStore.getState().settings;
   let lastOperation = Promise.resolve();
+  let scheduledTime = getSettings().reminderTime;
 
   /** Runs one operation at a time, so that quick changes leave exactly one notification. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     lastOperation = lastOperation.then(operation).catch(() => {
-      updateSettings({ reminderOn: getSettings().notificationId !== null });
+      // The settings return to describing the notification that is still scheduled, if any.
+      const isScheduled = getSettings().notificationId !== null;
+      updateSettings(
+        isScheduled ? { reminderOn: true, reminderTime: scheduledTime } : { reminderOn: false },
+      );
       showNotice('reminderFailed');
     });
     return lastOperation;
@@ -44,8 +49,10 @@ export function createReminderStore(
       }
       if (!getSettings().reminderOn) return;
 
-      const result = await reminder.schedule(getSettings().reminderTime);
+      const { reminderTime } = getSettings();
+      const result = await reminder.schedule(reminderTime);
       if (result === 'denied') return handleDenial();
+      scheduledTime = reminderTime;
       updateSettings({ notificationId: result.id });
       set({ isPermissionDenied: false });
     }
