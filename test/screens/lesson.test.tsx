@@ -126,6 +126,20 @@ describe('result', () => {
     expect(screen.getByText('つぎの復習は明日、1月12日（火）です')).toBeOnTheScreen();
   });
 
+  it('labels a newly scheduled review with its interval', async () => {
+    await launchApp({ studiedCount: 0 });
+    await completeNextLesson();
+    expect(screen.getByText('1日後')).toBeOnTheScreen();
+  });
+
+  it('does not label a review that was scheduled earlier with the current interval', async () => {
+    await launchApp({ studiedCount: 1 });
+    await pressControl(getRowName('ida'));
+    await goToSolve();
+    await answerQuestions(5);
+    expect(screen.getByText('3回目 予定')).toBeOnTheScreen();
+  });
+
   it.each([
     [4, 0],
     [3, 1],

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countDaysBetween } from '@/domain/localDate';
+import { addLocalDays, countDaysBetween } from '@/domain/localDate';
 import type { LocalDate } from '@/domain/types';
 import { useProgress, useSetting } from '@/hooks/useStores';
 import { t } from '@/i18n';
@@ -32,6 +32,10 @@ export function ScheduleCard({ pointId }: { pointId: string }): ReactElement | n
 
   function getStageLabel(interval: number, stage: number): string {
     if (stage < reviewStage) return t('result.reviewDone', { n: stage + 1 });
+    // The pending review may have been scheduled on an earlier day, or with other intervals.
+    if (stage === reviewStage && nextReviewAt !== addLocalDays(today, interval)) {
+      return t('result.reviewPending', { n: stage + 1 });
+    }
     return t(stage === 0 ? 'result.firstInterval' : 'result.laterInterval', { n: interval });
   }
 
