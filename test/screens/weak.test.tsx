@@ -46,3 +46,11 @@ it('gives a result for the answered questions when a drill is ended early', asyn
   await pressControl('結果を見る');
   expect(screen.getByLabelText('正解 2 / 3')).toBeOnTheScreen();
 });
+
+it('mounts only the first rows of a long list of missed questions', async () => {
+  await launchApp({ studiedCount: 5, weakOrders: [1, 2, 3, 4, 5] });
+  await openTab('苦手');
+  await pressControl('まとめて特訓する');
+  await answerQuestions(25, 25);
+  expect(screen.getAllByLabelText(/問題\d+・不正解$/)).toHaveLength(20);
+});

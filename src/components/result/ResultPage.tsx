@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { countCorrect } from '@/domain/questionRun';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -12,9 +12,9 @@ import { PopIn } from '../art/PopIn';
 import { Button, type ButtonProps } from '../Button';
 import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Headline } from '../Headline';
-import { Screen, ScreenBody, ScreenFooter } from '../Screen';
+import { Screen, ScreenFooter } from '../Screen';
 import { StatsCard, type Stat } from '../StatsCard';
-import { MissedQuestions } from './MissedQuestions';
+import { MissedQuestionList } from './MissedQuestionList';
 
 interface ResultPageProps {
   art?: ReactNode;
@@ -38,32 +38,35 @@ export function ResultPage(props: ResultPageProps): ReactElement {
 
   return (
     <Screen>
-      <ScreenBody contentContainerStyle={styles.body}>
-        <Headline
-          art={
-            art ?? (
-              <PopIn>
-                <Mascot pose="success" size={168} />
-              </PopIn>
-            )
-          }
-          title={title}
-          caption={caption}
-        />
-        <StatsCard
-          stats={[
-            {
-              label: t('result.score'),
-              value: countCorrect(answers),
-              unit: ` / ${answers.length}`,
-            },
-            { label: t('result.time'), value: formatDuration(seconds) },
-            lastStat ?? { label: t('result.streak'), value: streak, unit: t('unit.day') },
-          ]}
-        />
-        {children}
-        <MissedQuestions />
-      </ScreenBody>
+      <MissedQuestionList
+        header={
+          <>
+            <Headline
+              art={
+                art ?? (
+                  <PopIn>
+                    <Mascot pose="success" size={168} />
+                  </PopIn>
+                )
+              }
+              title={title}
+              caption={caption}
+            />
+            <StatsCard
+              stats={[
+                {
+                  label: t('result.score'),
+                  value: countCorrect(answers),
+                  unit: ` / ${answers.length}`,
+                },
+                { label: t('result.time'), value: formatDuration(seconds) },
+                lastStat ?? { label: t('result.streak'), value: streak, unit: t('unit.day') },
+              ]}
+            />
+            {children}
+          </>
+        }
+      />
       <ScreenFooter>
         {actions.map((action, index) => (
           <Button key={action.label} variant={index === 0 ? 'primary' : 'secondary'} {...action} />
@@ -73,5 +76,3 @@ export function ResultPage(props: ResultPageProps): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ body: { paddingTop: 20 } });

@@ -3,18 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, CARD_PADDING } from '@/constants/spacing';
 import type { AnswerRecord } from '@/domain/types';
-import { useAttempt } from '@/hooks/useAttempt';
 import { t } from '@/i18n';
 import { isQuestQuestion, type RunnerQuestion } from '@/stores/attemptPlan';
 
-import { RowsCard } from '../Card';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Explanation } from '../questionRunner/Explanation';
 import { GradeIcon } from '../questionRunner/GradeIcon';
 import { QuestionAudioButton } from '../questionRunner/QuestionAudioButton';
 import { QuestionPrompt } from '../questionRunner/QuestionPrompt';
-import { SectionTitle } from '../SectionTitle';
 import { Text } from '../Text';
 
 interface MissedQuestionProps {
@@ -23,7 +20,8 @@ interface MissedQuestionProps {
   number: number;
 }
 
-function MissedQuestion({ question, record, number }: MissedQuestionProps): ReactElement {
+/** A row that expands to the question's explanation. */
+export function MissedQuestion({ question, record, number }: MissedQuestionProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const status = t(record.correctFinal ? 'result.missedRetried' : 'result.missedWrong', {
     n: number,
@@ -54,27 +52,6 @@ function MissedQuestion({ question, record, number }: MissedQuestionProps): Reac
         </View>
       )}
     </View>
-  );
-}
-
-/** The questions whose first answer was wrong. Each expands to its explanation. */
-export function MissedQuestions(): ReactElement | null {
-  const { questions, answers } = useAttempt((state) => state.run);
-  const missed = questions.flatMap((question, index) => {
-    const record = answers[index];
-    return record && !record.correctFirst ? { question, record, number: index + 1 } : [];
-  });
-  if (missed.length === 0) return null;
-
-  return (
-    <>
-      <SectionTitle>{t('result.missedTitle')}</SectionTitle>
-      <RowsCard>
-        {missed.map((entry) => (
-          <MissedQuestion key={entry.number} {...entry} />
-        ))}
-      </RowsCard>
-    </>
   );
 }
 
