@@ -9,6 +9,7 @@ import { t } from '@/i18n';
 /** Just under one seventh, so that rounding never wraps the seventh day. */
 export const DAY_WIDTH_PERCENT = 14.28;
 const DISC_SIZE = 36;
+const RING_WIDTH = 2;
 
 interface CalendarDayProps {
   dayOfMonth: number;
@@ -51,10 +52,12 @@ const useStyles = createStylesHook(({ colors, textStyles }) => ({
   cell: { width: `${DAY_WIDTH_PERCENT}%`, alignItems: 'center' },
   disc: {
     width: DISC_SIZE,
-    paddingVertical: (DISC_SIZE - textStyles.gridLabel.lineHeight) / 2,
+    paddingVertical: (DISC_SIZE - textStyles.gridLabel.lineHeight) / 2 - RING_WIDTH,
+    borderWidth: RING_WIDTH,
+    borderColor: 'transparent',
     borderRadius: RADIUS.pill,
   },
   studied: { backgroundColor: colors.successSurface },
-  today: { boxShadow: `inset 0 0 0 1.5px ${colors.primary}` },
+  today: { borderColor: colors.primary },
   selected: { backgroundColor: colors.primary },
 }));
