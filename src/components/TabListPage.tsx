@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, PAGE_MARGIN } from '@/constants/spacing';
@@ -12,24 +12,7 @@ import { Screen } from './Screen';
 /** FlashList mounts twice this distance beyond the viewport: about four rows. */
 const DRAW_DISTANCE = 125;
 
-/**
- * The header is a list item, because FlashList adds the height of a `ListHeaderComponent` to the
- * range of rows that it mounts.
- */
-interface HeaderItem {
-  id: 'header';
-  header: ReactNode;
-}
-
-interface RowItem {
-  id: string | number;
-}
-
-function isHeaderItem(item: RowItem): item is HeaderItem {
-  return item.id === 'header';
-}
-
-function getItemKey({ id }: RowItem): string {
+function getItemKey({ id }: { id: string | number }): string {
   return String(id);
 }
 
@@ -42,24 +25,19 @@ interface TabListPageProps<Item> {
 }
 
 /** A tab whose content is `header` above a virtualized list. */
-export function TabListPage<Item extends RowItem>(props: TabListPageProps<Item>): ReactElement {
+export function TabListPage<Item extends { id: string | number }>(
+  props: TabListPageProps<Item>,
+): ReactElement {
   const { header, items, getRowType, renderRow } = props;
   const { contentPadding } = useTabInsets();
-  const listRef = useRef<FlashListRef<HeaderItem | Item>>(null);
+  const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
-  const data = useMemo<(HeaderItem | Item)[]>(
-    () => [{ id: 'header', header }, ...items],
-    [header, items],
-  );
-  const renderItem = useCallback<ListRenderItem<HeaderItem | Item>>(
-    ({ item, index }) =>
-      isHeaderItem(item) ? (
-        <View style={styles.header}>{item.header}</View>
-      ) : (
-        <CardListRow index={index - 1} rowCount={items.length}>
-          {renderRow(item)}
-        </CardListRow>
-      ),
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => (
+      <CardListRow index={index} rowCount={items.length}>
+        {renderRow(item)}
+      </CardListRow>
+    ),
     [items.length, renderRow],
   );
   return (
@@ -67,12 +45,13 @@ export function TabListPage<Item extends RowItem>(props: TabListPageProps<Item>)
       <FlashList
         ref={listRef}
         testID="tab-list"
-        data={data}
+        data={items}
         keyExtractor={getItemKey}
         renderItem={renderItem}
-        getItemType={(item) => (isHeaderItem(item) ? 'header' : getRowType?.(item))}
+        getItemType={getRowType}
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
         contentContainerStyle={[styles.list, { paddingBottom: contentPadding }]}
       />
     </Screen>
